@@ -1,0 +1,44 @@
+import pLimit from 'p-limit';
+import { migrate } from './migrations';
+import { atomically, type Connection, type Reader } from './sql';
+import { Transaction, type Sources, type Topic } from './transaction';
+
+type Listener = (changed: ReadonlySet<Topic>) => void;
+
+/**
+ * The app's database. Reads and writes take turns on one connection, so a read never sees half a write.
+ * Work that has its turn must use what it was handed: calling the store again would wait for ever.
+ */
+export class Store {
+  private readonly inTurn = pLimit(1);
+  private readonly listeners = new Set<Listener>();
+
+  private constructor(
+    private readonly connection: Connection,
+    readonly sources: Sources,
+  ) {}
+
+  static async open(connection: Connection, sources: Sources): Promise<Store> {
+    await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await migrate(connection);
+    return new Store(connection, sources);
+  }
+
+  read<T>(query: (reader: Reader) => Promise<T>): Promise<T> {
+    return this.inTurn(() => query(this.connection));
+  }
+
+  /** All of `change` is stored, or none of it. */
+  async write<T>(change: (tx: Transaction) => Promise<T>): Promise<T> {
+    const tx = new Transaction(this.connection, this.sources);
+    const result = await this.inTurn(() => atomically(this.connection, () => change(tx)));
+    if (tx.changed.size > 0) this.listeners.forEach((listener) => listener(tx.changed));
+    return result;
+  }
+
+  /** Calls back after each committed write. Returns the way to stop. */
+  subscribe(listener: Listener): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+}
