@@ -1,0 +1,14 @@
+export { createTimegrapher } from './engine';
+export {
+  correctionFrom,
+  correctRate,
+  GOOD_SEC,
+  isUnreliable,
+  MAX_BPH,
+  MAX_SAMPLE_RATE,
+  MIN_BPH,
+  MIN_SAMPLE_RATE,
+  QUARTZ_CALIBRATION_SEC,
+  SETTLED_SEC,
+} from './rates';
+export type * from './types';
