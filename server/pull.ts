@@ -1,0 +1,40 @@
+import { WIRE_LIMITS } from '../sync/protocol';
+import type { Database } from './database/tables';
+
+export interface Page {
+  /** Each record's JSON, as it was stored. */
+  bodies: string[];
+  next: number;
+  more: boolean;
+}
+
+/** The account's changes after `since`, oldest first, up to a batch's count and size. */
+export async function readPage(db: Database, accountId: string, since: number): Promise<Page> {
+  const changes = db
+    .selectFrom('records')
+    .where('account_id', '=', accountId)
+    .where('stamp', '>', since)
+    .orderBy('stamp');
+  const sizes = await changes
+    .select(['stamp', 'bytes'])
+    .limit(WIRE_LIMITS.batchRecords + 1)
+    .execute();
+
+  let next = since;
+  let room = WIRE_LIMITS.batchBytes;
+  for (const { stamp, bytes } of sizes.slice(0, WIRE_LIMITS.batchRecords)) {
+    room -= bytes;
+    if (room < 0) break;
+    next = stamp;
+  }
+  if (next === since) return { bodies: [], next, more: false };
+
+  // A record that changes between the two queries moves past `next`, and comes with a later page.
+  const rows = await changes.select('body').where('stamp', '<=', next).execute();
+  return { bodies: rows.map((row) => row.body), next, more: next !== sizes.at(-1)?.stamp };
+}
+
+/** A `PullReply`, joined from the stored text so that no record is parsed on its way out. */
+export function pageJson({ bodies, next, more }: Page): string {
+  return `{"records":[${bodies.join()}],"next":${next},"more":${more}}`;
+}

@@ -1,0 +1,159 @@
+import {
+  compareVersions,
+  type PushReply,
+  type RejectReason,
+  WIRE_LIMITS,
+  type WireRecord,
+  wireRecordSchema,
+} from '../sync/protocol';
+import { changeAccount } from './accounts';
+import type { Database } from './database/tables';
+import { Refusal } from './errors';
+import type { Services } from './services';
+import { issueStamps, requireKnownStamps } from './stamps';
+
+/** What a row and its indexes take beyond the record's JSON, counted towards the account's size. */
+const ROW_BYTES = 256;
+
+interface Offer {
+  record: WireRecord;
+  key: string;
+  updatedAt: number;
+  body: string;
+  bytes: number;
+}
+
+interface Held {
+  bytes: number;
+  /** Whether its time alone fails to put it behind the offer. */
+  contested: boolean;
+  /** Read when it is contested, as far as one reply has room. */
+  record?: WireRecord;
+}
+
+function toOffer(input: unknown, accountId: string, time: number): Offer | RejectReason {
+  const { data: record } = wireRecordSchema.safeParse(input);
+  if (!record) return 'invalid';
+  const updatedAt = Date.parse(record.updatedAt);
+  if (updatedAt > time + WIRE_LIMITS.futureMs) return 'future';
+  const body = JSON.stringify(record);
+  const bytes = Buffer.byteLength(body);
+  if (bytes > WIRE_LIMITS.recordBytes) return 'too_large';
+  return { record, key: accountId + JSON.stringify(record.id), updatedAt, body, bytes };
+}
+
+/** Splits a batch into the best version of each id, by key, and the records that can't be stored. */
+function screenBatch(inputs: unknown[], accountId: string, time: number) {
+  const offers = new Map<string, Offer>();
+  const rejected: PushReply['rejected'] = [];
+  for (const input of inputs) {
+    const offer = toOffer(input, accountId, time);
+    if (typeof offer === 'string') {
+      const { id } = Object(input) as { id?: unknown };
+      rejected.push({ id: typeof id === 'string' ? id : null, reason: offer });
+      continue;
+    }
+    const rival = offers.get(offer.key);
+    if (!rival || compareVersions(offer.record, rival.record) > 0) offers.set(offer.key, offer);
+  }
+  return { offers, rejected };
+}
+
+async function readHeld(db: Database, offers: Map<string, Offer>): Promise<Map<string, Held>> {
+  const held = new Map<string, Held>();
+  if (offers.size === 0) return held;
+  const withKeys = (keys: string[]) => db.selectFrom('records').where('key', 'in', keys);
+
+  const wanted: string[] = [];
+  let room = 2 * WIRE_LIMITS.batchBytes;
+  for (const row of await withKeys([...offers.keys()])
+    .select(['key', 'updated_at', 'bytes'])
+    .execute()) {
+    const contested = row.updated_at >= (offers.get(row.key)?.updatedAt ?? 0);
+    held.set(row.key, { bytes: row.bytes, contested });
+    if (contested && (room -= row.bytes) >= 0) wanted.push(row.key);
+  }
+  if (wanted.length === 0) return held;
+  for (const { key, bytes, body } of await withKeys(wanted).select(['key', 'bytes', 'body']).execute()) {
+    held.set(key, { bytes, contested: true, record: JSON.parse(body) as WireRecord });
+  }
+  return held;
+}
+
+/** Answers each offer, and picks those to write. A change that shrinks the account always has room. */
+function judgeOffers(offers: Iterable<Offer>, held: Map<string, Held>, room: number) {
+  const verdicts: Omit<PushReply, 'stamp'> = { stored: [], superseded: [], rejected: [] };
+  const winners: Offer[] = [];
+  let growth = 0;
+  for (const offer of offers) {
+    const { id } = offer.record;
+    const current = held.get(offer.key);
+    const order = current?.record ? compareVersions(offer.record, current.record) : 1;
+    const extra = offer.bytes + (current ? -current.bytes : ROW_BYTES);
+    if (current?.contested && !current.record) verdicts.rejected.push({ id, reason: 'retry' });
+    else if (current?.record && order < 0) verdicts.superseded.push(current.record);
+    else if (order === 0) verdicts.stored.push(id);
+    else if (extra > 0 && growth + extra > room) verdicts.rejected.push({ id, reason: 'account_full' });
+    else {
+      verdicts.stored.push(id);
+      winners.push(offer);
+      growth += extra;
+    }
+  }
+  return { verdicts, winners, growth };
+}
+
+async function writeRecords(db: Database, accountId: string, winners: Offer[], lastStamp: number) {
+  const firstStamp = lastStamp - winners.length + 1;
+  await db
+    .insertInto('records')
+    .values(
+      winners.map(({ key, updatedAt, bytes, body }, index) => ({
+        key,
+        account_id: accountId,
+        stamp: firstStamp + index,
+        updated_at: updatedAt,
+        bytes,
+        body,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet(({ ref }) => ({
+        stamp: ref('excluded.stamp'),
+        updated_at: ref('excluded.updated_at'),
+        bytes: ref('excluded.bytes'),
+        body: ref('excluded.body'),
+      })),
+    )
+    .execute();
+}
+
+/** Stores a batch in one transaction. The promise resolves only once that has committed. */
+export async function push(
+  services: Services,
+  accountId: string,
+  { records, seen }: { records: unknown[]; seen?: number | null },
+): Promise<PushReply> {
+  if (records.length > WIRE_LIMITS.batchRecords) {
+    throw new Refusal('too_large', `A push holds at most ${WIRE_LIMITS.batchRecords} records.`);
+  }
+  const { offers, rejected } = screenBatch(records, accountId, services.now());
+
+  return changeAccount(services.db, accountId, async (db, account) => {
+    await requireKnownStamps(db, accountId, seen);
+    const room = services.limits.accountRecordBytes - account.record_bytes;
+    const { verdicts, winners, growth } = judgeOffers(offers.values(), await readHeld(db, offers), room);
+
+    let stamp = account.head;
+    if (winners.length > 0) {
+      stamp = await issueStamps(db, account, winners.length, services.now());
+      await writeRecords(db, accountId, winners, stamp);
+      await db
+        .updateTable('accounts')
+        .set({ record_bytes: account.record_bytes + growth })
+        .where('id', '=', accountId)
+        .execute();
+    }
+    return { ...verdicts, rejected: [...rejected, ...verdicts.rejected], stamp };
+  });
+}
