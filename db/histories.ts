@@ -1,0 +1,57 @@
+import type { RecordType, Saved, Watch } from '../records/shapes';
+import { fromLocalDay, shiftDay, toInstant } from '../records/time';
+import { toSaved, type SavedRow } from './rows';
+import { count, type Reader, type SqlValue } from './sql';
+
+/** Calendar days in the device's time zone, both included. Null leaves that end open. */
+export interface DayRange {
+  from: string | null;
+  to: string | null;
+}
+
+export const ALL_DAYS: DayRange = { from: null, to: null };
+
+export type HistoryType = Exclude<RecordType, 'watch' | 'coachUse'>;
+export type WatchLabel = Pick<Watch, 'id' | 'name' | 'serial'>;
+
+const IN_RANGE = `FROM records WHERE readable = 1 AND type = ? AND watchId IN (SELECT value FROM json_each(?))
+  AND sortKey >= ? AND sortKey < ?`;
+
+function inRange(type: HistoryType, watchIds: readonly string[], { from, to }: DayRange): SqlValue[] {
+  const byDay = type === 'wearEntry' || type === 'serviceEntry';
+  const startOf = (day: string) => (byDay ? day : toInstant(fromLocalDay(day).getTime()));
+  return [type, JSON.stringify(watchIds), from ? startOf(from) : '', to ? startOf(shiftDay(to, 1)) : '~'];
+}
+
+/** Reads several watches' records at once. The result gives one watch's, oldest first. */
+export async function listHistories<T extends HistoryType>(
+  reader: Reader,
+  type: T,
+  watchIds: readonly string[],
+  range = ALL_DAYS,
+): Promise<(watchId: string) => Saved<T>[]> {
+  const rows = await reader.all<SavedRow & { watchId: string }>(
+    `SELECT id, updatedAt, data, watchId ${IN_RANGE} ORDER BY watchId, sortKey, id`,
+    inRange(type, watchIds, range),
+  );
+  const byWatch = new Map<string, Saved<T>[]>(watchIds.map((id) => [id, []]));
+  for (const row of rows) byWatch.get(row.watchId)?.push(toSaved<T>(row));
+  return (watchId) => byWatch.get(watchId) ?? [];
+}
+
+export function countHistories(
+  reader: Reader,
+  type: HistoryType,
+  watchIds: readonly string[],
+  range = ALL_DAYS,
+): Promise<number> {
+  return count(reader, `SELECT count(*) AS n ${IN_RANGE}`, inRange(type, watchIds, range));
+}
+
+/** Every watch by name, without the weight of its notes. */
+export function listWatchLabels(reader: Reader): Promise<WatchLabel[]> {
+  return reader.all(
+    `SELECT id, data ->> 'name' AS name, data ->> 'serial' AS serial FROM records
+     WHERE readable = 1 AND type = 'watch' AND watchId IS NULL ORDER BY sortKey, id`,
+  );
+}
