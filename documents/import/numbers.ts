@@ -8,7 +8,7 @@ const EXPONENT = /^\d+([.,]\d+)?e[+-]?0?\d$/i;
 /** Longer text is no number, and is not searched for one. */
 const MAX_LENGTH = 40;
 /** A number, the dash of "1.200,–", and whatever stands before and after them. */
-const WITH_UNIT = /^((?:[^\d.,+−-]|[a-z]\.)*)\s*([+−-]?[\d.,\s'’٫٬،]*\d(?:e[+-]?\d+)?)(?:[.,][-–—]+)?(\D*)$/i;
+const WITH_UNIT = /^((?:[a-z]\.|[^\d.,+−-])*)\s*([+−-]?[\d.,\s'’٫٬،]*\d(?:e[+-]?\d+)?)(?:[.,][-–—]+)?(\D*)$/i;
 const BEAT_RATE_UNIT = /^(bph|vph|b\/h|a\/h|\/h)?$/i;
 const ANGLE_UNIT = /^(°|o|deg|degrees?|grad)?$/i;
 const NOT_A_NUMBER = { problem: 'notANumber' } as const;
