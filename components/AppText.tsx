@@ -1,0 +1,44 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Tone } from '../context/themes';
+import { useTheme } from '../context/useTheme';
+import { ALIGN_START } from '../device/LayoutDirection';
+import { scaled } from './metrics';
+
+export interface AppTextProps extends TextProps {
+  kind?: keyof typeof styles;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+/** Type that is already large grows less with the system's text size, so that its words still fit a line. */
+const MAX_GROWTH: Partial<Record<keyof typeof styles, number>> = { figure: 1.2, title: 1.3, section: 1.6 };
+
+export default function AppText({ kind = 'body', tone = 'ink', centred, style, ...props }: AppTextProps) {
+  const theme = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_GROWTH[kind]}
+      {...props}
+      style={[
+        ALIGN_START,
+        styles[kind],
+        { color: theme[tone], flexShrink: 1 },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { fontSize: scaled(52), fontWeight: '900', fontVariant: ['tabular-nums'] },
+  title: { fontSize: scaled(30), fontWeight: '900' },
+  section: { fontSize: 22, fontWeight: '900' },
+  heading: { fontSize: 20, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  button: { fontSize: 18, fontWeight: '700' },
+  strong: { fontSize: 16, fontWeight: '700' },
+  body: { fontSize: 16 },
+  label: { fontSize: 14, fontWeight: '700' },
+  small: { fontSize: 14 },
+  tip: { fontSize: 14, fontStyle: 'italic', textAlign: 'center' },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useLocale } from '../context/locale';
+import { useTheme } from '../context/useTheme';
+import LayoutDirection from '../device/LayoutDirection';
+import AppText from './AppText';
+import { layout } from './metrics';
+
+/** A centred card over the screen. For a plain question, call `ask` or `confirm` in `context/dialogs.ts`. */
+export default function Dialog({
+  title,
+  onDismiss,
+  children,
+}: {
+  title: string;
+  onDismiss(): void;
+  children: ReactNode;
+}) {
+  const theme = useTheme();
+  const { rtl } = useLocale();
+  return (
+    // No animation: iOS drops a modal that is presented while another is still leaving.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <LayoutDirection rtl={rtl} fill>
+        <View style={[styles.scrim, { backgroundColor: theme.scrim }]}>
+          <View style={[styles.card, { backgroundColor: theme.dark ? theme.card : theme.ground }]}>
+            <ScrollView
+              contentContainerStyle={[layout.stack, styles.content]}
+              keyboardShouldPersistTaps="handled"
+            >
+              <AppText kind="section" role="heading" centred>
+                {title}
+              </AppText>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </LayoutDirection>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { width: '80%', minWidth: 288, maxWidth: 420, maxHeight: '85%', borderRadius: 15 },
+  content: { padding: 20 },
+});

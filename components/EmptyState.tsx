@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
+import { layout } from './metrics';
+
+/** Stands where content would be, and says what to do next. */
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: {
+  icon: IconName;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}) {
+  return (
+    <View style={[layout.stack, styles.state]}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={56} />
+      </View>
+      <AppText kind="heading" centred>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText tone="muted" centred>
+          {message}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { paddingVertical: 32, paddingHorizontal: 8 },
+  icon: { alignItems: 'center' },
+});

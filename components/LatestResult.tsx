@@ -1,0 +1,3 @@
+export default function LatestResult(_: { watchId: string }) {
+  return null;
+}

@@ -1,0 +1,74 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../context/locale';
+import { useTheme } from '../context/useTheme';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
+import IconButton from './IconButton';
+import { GAP, GUTTER, layout } from './metrics';
+
+export interface PageProps {
+  title: string;
+  icon?: IconName;
+  /** An icon button for the top corner. */
+  corner?: ReactNode;
+  /** Shows a close cross in place of the back arrow, with this label. */
+  closeLabel?: string;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** What `Page` and `ListPage` share. The title comes back as part of the content, so that it scrolls away. */
+export default function PageFrame({
+  title,
+  icon,
+  corner,
+  closeLabel,
+  footer,
+  children,
+}: PageProps & { children(title: ReactNode): ReactNode }) {
+  const theme = useTheme();
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
+  const { top } = useSafeAreaInsets();
+  const hasBar = !isFirst || corner !== undefined;
+
+  return (
+    <View role="main" style={[layout.fill, { backgroundColor: theme.ground, paddingTop: top }]}>
+      {hasBar && (
+        <View style={[layout.column, styles.bar]}>
+          {isFirst ? (
+            <View />
+          ) : (
+            <IconButton
+              icon={closeLabel ? 'close' : 'arrow-back'}
+              label={closeLabel ?? t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          {corner}
+        </View>
+      )}
+      {children(
+        <View style={[layout.row, styles.title, !hasBar && styles.titleAtTop]}>
+          {icon && <Icon name={icon} size={28} />}
+          <AppText kind="title" role="heading" centred>
+            {title}
+          </AppText>
+        </View>,
+      )}
+      {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: 6, paddingTop: 4 },
+  title: { justifyContent: 'center', gap: 10, marginBottom: 4 },
+  titleAtTop: { marginTop: GUTTER + GAP },
+  footer: { paddingVertical: 8, gap: 8 },
+});

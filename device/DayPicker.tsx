@@ -1,0 +1,48 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform, Pressable, Text, View, type TextStyle } from 'react-native';
+import { fromLocalDay, toLocalDay } from '../records/time';
+import { ALIGN_START } from './LayoutDirection';
+
+export interface DayPickerProps {
+  label: string;
+  /** `YYYY-MM-DD`, or empty. */
+  value: string;
+  /** The value in the owner's format, or a prompt. */
+  text: string;
+  maxDay?: string;
+  dark: boolean;
+  style: TextStyle;
+  onChange(day: string): void;
+}
+
+export default function DayPicker({ label, value, text, maxDay, dark, style, onChange }: DayPickerProps) {
+  const [open, setOpen] = useState(false);
+  const toggle = () => {
+    // The iOS calendar opens with today selected, and reports no tap on the selected day.
+    if (!open && value === '' && Platform.OS === 'ios') onChange(toLocalDay(Date.now()));
+    setOpen(!open);
+  };
+  return (
+    <View>
+      <Pressable role="button" aria-label={`${label}: ${text}`} aria-expanded={open} onPress={toggle}>
+        <Text style={[style, ALIGN_START]}>{text}</Text>
+      </Pressable>
+      {open && (
+        <DateTimePicker
+          mode="date"
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          themeVariant={dark ? 'dark' : 'light'}
+          value={fromLocalDay(value || toLocalDay(new Date()))}
+          maximumDate={maxDay ? fromLocalDay(maxDay) : undefined}
+          onValueChange={(_, date) => {
+            // On iOS the calendar also reports while its year wheel turns, so it stays until the field is tapped.
+            if (Platform.OS !== 'ios') setOpen(false);
+            onChange(toLocalDay(date));
+          }}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View, type TextStyle } from 'react-native';
+
+/** React Native for Web takes `start` and `dir`, which React Native's types don't list. */
+export const ALIGN_START = { textAlign: 'start' as string } as TextStyle;
+
+export default function LayoutDirection({
+  rtl,
+  fill,
+  children,
+}: {
+  rtl: boolean;
+  fill?: boolean;
+  children: ReactNode;
+}) {
+  return (
+    <View {...{ dir: rtl ? 'rtl' : 'ltr' }} style={{ flex: fill ? 1 : undefined }}>
+      {children}
+    </View>
+  );
+}

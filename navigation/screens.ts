@@ -1,0 +1,18 @@
+import { backupScreens } from './areas/backup';
+import { collectionScreens } from './areas/collection';
+import { documentsScreens } from './areas/documents';
+import { membershipScreens } from './areas/membership';
+import { plainScreens } from './areas/plain';
+import { syncScreens } from './areas/sync';
+import { timegrapherScreens } from './areas/timegrapher';
+import type { Routes, Screens } from './routes';
+
+export const screens: Screens<keyof Routes> = {
+  ...collectionScreens,
+  ...timegrapherScreens,
+  ...membershipScreens,
+  ...syncScreens,
+  ...backupScreens,
+  ...documentsScreens,
+  ...plainScreens,
+};

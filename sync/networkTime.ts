@@ -1,0 +1,37 @@
+import axios from 'axios';
+
+const SAMPLES = 5;
+const TIMEOUT_MS = 3000;
+
+/** The server's time at one reading of a monotonic clock, which no change to the device's clock can move. */
+export interface TimeFix {
+  serverMs: number;
+  monotonicMs: number;
+  /** Half the round trip: the server read its clock somewhere within it. */
+  uncertaintyMs: number;
+}
+
+export const timeAt = (fix: TimeFix, monotonicMs: number): number =>
+  fix.serverMs + monotonicMs - fix.monotonicMs;
+
+/** Asks several times and keeps the shortest round trip. Null if nothing usable came within the timeout. */
+export async function fetchTimeFix(serverUrl: string, monotonicNow: () => number): Promise<TimeFix | null> {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  let best: TimeFix | null = null;
+  for (let sample = 0; sample < SAMPLES; sample++) {
+    const sent = monotonicNow();
+    const reply = await axios
+      .get<{ now?: unknown } | null>(`${serverUrl}/time`, { signal: deadline.signal })
+      .catch(() => null);
+    const received = monotonicNow();
+    // A captive portal answers too, with a page of its own.
+    const serverMs = Date.parse(String(reply?.data?.now));
+    if (Number.isNaN(serverMs)) break;
+    const uncertaintyMs = Math.ceil((received - sent) / 2);
+    if (!best || uncertaintyMs < best.uncertaintyMs)
+      best = { serverMs, monotonicMs: (sent + received) / 2, uncertaintyMs };
+  }
+  clearTimeout(timer);
+  return best;
+}

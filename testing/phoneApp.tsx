@@ -1,0 +1,45 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../App';
+import { appStore, openAppStore } from '../context/appStore';
+import { useDialogs } from '../context/dialogs';
+import { adConsentSetting } from '../context/preferences';
+import { loadSettings, saveSetting } from '../context/settings';
+import { queryClient } from '../context/useRecords';
+import { saveWatch } from '../db/watches';
+import { navigationRef } from '../navigation/AppNavigator';
+import { watchFields } from './store';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Each test starts as an owner with no records who has been through onboarding. */
+beforeEach(async () => {
+  const store = await openAppStore();
+  await store.write(async (tx) => {
+    for (const { name } of await tx.all("SELECT name FROM sqlite_schema WHERE type = 'table'"))
+      await tx.run(`DELETE FROM ${name}`);
+  });
+  await loadSettings();
+  await saveSetting(adConsentSetting, 'denied');
+  queryClient.clear();
+  useDialogs.setState({ queue: [] });
+});
+
+export const seedWatch = (fields = {}) => appStore().write((tx) => saveWatch(tx, watchFields(fields)));
+
+/** Renders the whole app, and opens `route` on top of the Collection. */
+export async function openApp(route, params) {
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Collection' });
+  if (route) await act(async () => navigationRef.navigate(route, params));
+}
+
+export async function tap(name, role = 'button') {
+  const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
+  // A handler's promise may wait for a dialog that the test has yet to answer.
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}

@@ -1,0 +1,13 @@
+export const failureText = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
+/** SQLite, the browser, iOS and Android each have words of their own for it. */
+export function isDiskFull(error: unknown): boolean {
+  return /disk is full|SQLITE_FULL|quota|ENOSPC|no space left|out of space|enough space/i.test(String(error));
+}
+
+export class StorageInUseError extends Error {
+  constructor() {
+    super('Another tab has the database open.');
+  }
+}
