@@ -1,0 +1,35 @@
+import { permission, resetNotifications, scheduled } from '../testing/native/notifications';
+import { askToNotify, cancelNotification, mayNotify, scheduleNotification } from './notifications';
+
+const note = { id: 'note', title: 'Title', body: 'Body' };
+
+beforeEach(resetNotifications);
+
+test.each([
+  ['granted', true],
+  ['denied', false],
+])('the answer %s is reported', async (answer, expected) => {
+  permission.answer = answer;
+  expect(await mayNotify()).toBe(false);
+  expect(await askToNotify()).toBe(expected);
+  expect(await mayNotify()).toBe(expected);
+});
+
+test('Sunday is the first weekday of both systems', async () => {
+  await scheduleNotification({ ...note, at: { weekday: 0, hour: 20 } });
+  expect(scheduled.get('note').trigger).toEqual({ type: 'weekly', weekday: 1, hour: 20, minute: 0 });
+});
+
+test('a moment is scheduled under its id, and can be cancelled', async () => {
+  const at = new Date(Date.now() + 3_600_000);
+  await scheduleNotification({ ...note, at });
+  expect(scheduled.get('note').trigger).toEqual({ type: 'date', timestamp: at.getTime() });
+  await cancelNotification('note');
+  expect(scheduled.size).toBe(0);
+});
+
+test('a moment that has passed removes the earlier notification', async () => {
+  await scheduleNotification({ ...note, at: new Date(Date.now() + 3_600_000) });
+  await scheduleNotification({ ...note, at: new Date(Date.now() - 1) });
+  expect(scheduled.size).toBe(0);
+});
