@@ -1,0 +1,58 @@
+import type { RecordVersion } from '../records/shapes';
+import { compareVersions } from '../sync/protocol';
+import { isLive, parentsOf, tombstoneOf, withPhotoKey } from './changes';
+
+export const RESTORE_MODES = ['merge', 'mergeWithDeleted', 'replace'] as const;
+export type RestoreMode = (typeof RESTORE_MODES)[number];
+
+/** One record on this device and in the backup. Either can be absent. */
+export interface Pair {
+  ours?: RecordVersion;
+  theirs?: RecordVersion;
+}
+
+export interface Write {
+  version: RecordVersion;
+  /** The version is written as a new edit, so that it wins on every device. Otherwise it keeps its stamp. */
+  asEdit: boolean;
+}
+
+/** Says what to write for a pair, if anything. It must be shown each record before whatever that belongs to. */
+export type Rule = (pair: Pair) => Write | null;
+
+/** The used coach run is a purchase matter, which no backup takes back. */
+const isRemovable = (ours?: RecordVersion): ours is RecordVersion => isLive(ours) && ours.type !== 'coachUse';
+
+/** Even a record that is the same here is written anew: the server may hold a deletion that this device has not seen. */
+const replace: Rule = ({ ours, theirs }) => {
+  if (isLive(theirs)) return { version: withPhotoKey(theirs, ours), asEdit: true };
+  return isRemovable(ours) ? { version: tombstoneOf(ours), asEdit: true } : null;
+};
+
+function merge(parentsDeletedSince: ReadonlySet<string>, withDeleted: boolean): Rule {
+  const inUse = new Set<string>();
+
+  const decide: Rule = ({ ours, theirs }) => {
+    if (!theirs) return null;
+    const newer = !ours || compareVersions(theirs, ours) > 0;
+    if (theirs.deleted) {
+      if (!newer || !isRemovable(ours) || inUse.has(ours.id)) return null;
+      // A deleted photo's file is kept for a time that counts from its stamp, and undo needs the file.
+      return { version: theirs, asEdit: ours.type === 'photo' };
+    }
+    if (isLive(ours)) return newer ? { version: withPhotoKey(theirs, ours), asEdit: false } : null;
+    const deletedSince = !newer || parentsOf(theirs).some((id) => parentsDeletedSince.has(id));
+    return deletedSince && !withDeleted ? null : { version: theirs, asEdit: deletedSince };
+  };
+
+  return (pair) => {
+    const write = decide(pair);
+    const result = write?.version ?? pair.ours;
+    if (isLive(pair.ours) && result) for (const id of parentsOf(result)) inUse.add(id);
+    return write;
+  };
+}
+
+export function ruleFor(mode: RestoreMode, parentsDeletedSince: ReadonlySet<string>): Rule {
+  return mode === 'replace' ? replace : merge(parentsDeletedSince, mode === 'mergeWithDeleted');
+}

@@ -1,0 +1,61 @@
+import { countVersions, countWatches, eachVersionAsJson, listAllPhotos } from '../db/backupRows';
+import { toInstant } from '../records/time';
+import type { ByteSink } from '../utils/byteStreams';
+import { FORMAT, photoAsJson, VERSION } from './format';
+import { progressOver, type Device, type OnProgress } from './job';
+
+export interface BackupSummary {
+  watches: number;
+  photos: number;
+  /** Photos that were asked for, but whose files are not on this device. */
+  missingPhotos: number;
+}
+
+/** Roughly how many records take as long to write as one photo. */
+const PHOTO_STEPS = 2000;
+
+/** Writes the whole collection as it is at one moment. */
+export async function writeBackup(
+  { store, files }: Device,
+  sink: ByteSink,
+  { photos: withPhotos, onProgress }: { photos: boolean; onProgress?: OnProgress },
+): Promise<BackupSummary> {
+  const encoder = new TextEncoder();
+  const write = (text: string) => sink(encoder.encode(text));
+  const openList = async (name: string) => {
+    await write(`,"${name}":[`);
+    let separator = '\n';
+    return async (entries: string[]) => {
+      await write(separator + entries.join(',\n'));
+      separator = ',\n';
+    };
+  };
+
+  // One turn at the store, so that no edit or sync falls between two pages.
+  const { watches, photos, advance } = await store.read(async (reader) => {
+    const photos = withPhotos ? await listAllPhotos(reader) : [];
+    const advance = progressOver((await countVersions(reader)) + photos.length * PHOTO_STEPS, onProgress);
+    await write(`{"format":"${FORMAT}","version":${VERSION},"createdAt":"${toInstant(store.sources.now())}"`);
+    const addRecords = await openList('records');
+    await eachVersionAsJson(reader, async (page) => {
+      await addRecords(page);
+      advance(page.length);
+    });
+    await write('\n]');
+    return { watches: await countWatches(reader), photos, advance };
+  });
+
+  // The store is free again: a photo's file never changes, and outlives the photo's deletion.
+  const addPhotos = await openList('photos');
+  let written = 0;
+  for (const { id, localPath } of photos) {
+    const bytes = localPath === null ? null : await files.read(localPath);
+    if (bytes?.length) {
+      await addPhotos([photoAsJson(id, bytes)]);
+      written += 1;
+    }
+    advance(PHOTO_STEPS);
+  }
+  await write('\n]}\n');
+  return { watches, photos: written, missingPhotos: photos.length - written };
+}

@@ -1,0 +1,35 @@
+import { count, type Reader } from './sql';
+
+const PAGE = 1000;
+
+export const countVersions = (reader: Reader): Promise<number> =>
+  count(reader, 'SELECT count(*) AS n FROM records');
+
+export const countWatches = (reader: Reader): Promise<number> =>
+  count(reader, `SELECT count(*) AS n FROM records WHERE readable = 1 AND type = 'watch'`);
+
+/** Hands over every stored version as JSON text, a page at a time. SQLite builds the text far faster than a phone's JavaScript. */
+export async function eachVersionAsJson(
+  reader: Reader,
+  visit: (page: string[]) => Promise<void>,
+): Promise<void> {
+  for (let after = 0; ;) {
+    const rows = await reader.all<{ position: number; json: string }>(
+      `SELECT rowid AS position, json_object('type', type, 'id', id, 'updatedAt', updatedAt,
+         'deleted', json(iif(deleted, 'true', 'false')), 'data', json(data)) AS json
+       FROM records WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+      [after, PAGE],
+    );
+    const last = rows[rows.length - 1];
+    if (!last) return;
+    await visit(rows.map(({ json }) => json));
+    after = last.position;
+  }
+}
+
+/** Every photo that is not deleted. `localPath` is null while its file has not reached this device. */
+export function listAllPhotos(reader: Reader): Promise<{ id: string; localPath: string | null }[]> {
+  return reader.all(
+    `SELECT id, localPath FROM records LEFT JOIN photoFiles USING (id) WHERE type = 'photo' AND deleted = 0`,
+  );
+}
