@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import { spend } from './counters';
+import { clearSqliteLog } from './database/sqlite';
 import type { Database, Tables } from './database/tables';
 import { sha256 } from './digest';
 import { signInAgain } from './errors';
@@ -76,4 +77,5 @@ export async function signOut({ db }: Services, { tokenHash }: Caller): Promise<
 /** Tokens, stamps, records and photos go with the account's row. */
 export async function eraseAccount({ db }: Services, { accountId }: Caller): Promise<void> {
   await db.deleteFrom('accounts').where('id', '=', accountId).execute();
+  await clearSqliteLog(db);
 }

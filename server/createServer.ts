@@ -52,8 +52,9 @@ export function createServer(services: Services, { webDir, trustProxy }: HttpOpt
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this path.');
   });
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
   });
   // Any origin may call: there are no cookies, so a page gains nothing without a token of its own.
   app.register(cors, { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['retry-after'], maxAge: 7200 });

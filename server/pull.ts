@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { WIRE_LIMITS } from '../sync/protocol';
 import type { Database } from './database/tables';
 
@@ -17,7 +18,9 @@ export async function readPage(db: Database, accountId: string, since: number): 
     .orderBy('stamp');
   const sizes = await changes
     .select(['stamp', 'bytes'])
-    .limit(WIRE_LIMITS.batchRecords + 1)
+    // As a subquery, the limit makes PostgreSQL walk the index even while its statistics take a new account
+    // for a small one. Otherwise it sorts the whole account for each page of a first sync.
+    .limit(sql<number>`(select ${sql.lit(WIRE_LIMITS.batchRecords + 1)})`)
     .execute();
 
   let next = since;

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { clearInterval, setInterval, setTimeout } from 'node:timers';
 import { createServer } from './createServer';
 import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';

@@ -10,7 +10,7 @@ export const NO_LIMITS = Object.fromEntries(Object.keys(DEFAULT_LIMITS).map((nam
 /** An in-memory database whose whole content can be copied and put back, between requests. */
 async function rewindableDatabase() {
   let connection = new Sqlite(':memory:');
-  const db = sqliteDatabase({ prepare: (sql) => connection.prepare(sql), close: () => connection.close() });
+  const db = sqliteDatabase(() => connection);
   await migrate(db);
   const snapshot = () => connection.serialize();
   const restore = (copy) => {
