@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { clearInterval, setInterval, setTimeout } from 'node:timers';
 import { createServer } from './createServer';
 import { migrate } from './database/migrations';
 import { openPostgres } from './database/postgres';
@@ -48,10 +47,13 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<s
 function closeOnSignal(app: FastifyInstance): void {
   // A terminal and a parent process may each pass on the same Ctrl+C, so a second signal forces nothing.
   const close = () => {
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_MS).unref();
+    const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_MS);
     // A connection that was busy at the signal would otherwise be kept alive after its reply.
-    setInterval(() => app.server.closeIdleConnections(), 50).unref();
-    void app.close();
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    void app.close().finally(() => {
+      clearTimeout(deadline);
+      clearInterval(sweep);
+    });
   };
   process.on('SIGINT', close).on('SIGTERM', close);
 }
