@@ -1,42 +1,49 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { defineSetting } from '../db/settings';
+import { deviceFirstWeekday, usesHour12 } from '../device/habits';
+import { declarePageLanguage } from '../device/pageLanguage';
+import { createLocale, DATE_ORDERS, type Conventions, type Locale } from '../utils/formats';
 import { LANGUAGES } from '../locales';
-import { createLocale, type Conventions, type Locale } from '../utils/formats';
-import { getSetting, useStoredSettings } from './settings';
+import { chooseLanguage } from '../utils/languageChoice';
+import { getSetting, useSetting, useStoredSettings } from './settings';
 
 /** Each is null to follow the device. */
 export const languageSetting = defineSetting('language', z.enum(LANGUAGES).nullable(), null);
-export const dateOrderSetting = defineSetting('dateOrder', z.enum(['dmy', 'mdy', 'ymd']).nullable(), null);
+export const dateOrderSetting = defineSetting('dateOrder', z.enum(DATE_ORDERS).nullable(), null);
 export const hour12Setting = defineSetting('hour12', z.boolean().nullable(), null);
+export const firstWeekdaySetting = defineSetting('firstWeekday', z.int().min(0).max(6).nullable(), null);
 
-function conventions(): Conventions {
-  const spoken = getLocales();
-  const understood = spoken.flatMap(({ languageCode }) =>
-    LANGUAGES.filter((language) => language === languageCode),
-  );
-  const language = getSetting(languageSetting) ?? understood[0] ?? 'en';
-  const { regionCode } = spoken[0];
+function currentConventions(): Conventions {
   return {
-    language,
-    tag: regionCode ? `${language}-${regionCode}` : language,
+    ...chooseLanguage(getLocales(), getSetting(languageSetting)),
     dateOrder: getSetting(dateOrderSetting),
-    hour12: getSetting(hour12Setting) ?? getCalendars()[0].uses24hourClock === false,
+    hour12: getSetting(hour12Setting) ?? usesHour12(),
   };
 }
 
-let applied = conventions();
+let applied = currentConventions();
+declarePageLanguage(applied.language);
 
 /** `const { t, format, rtl } = useLocale()`, or `useLocale.getState()` outside a component. */
 export const useLocale = create<Locale>(() => createLocale(applied));
 
-useStoredSettings.subscribe(() => {
-  const wanted = conventions();
+function refresh(): void {
+  const wanted = currentConventions();
   if (JSON.stringify(wanted) === JSON.stringify(applied)) return;
   applied = wanted;
+  declarePageLanguage(wanted.language);
   useLocale.setState(createLocale(wanted));
-});
+}
+
+useStoredSettings.subscribe(refresh);
+// The app keeps running while the device's language or clock format is changed.
+AppState.addEventListener('change', refresh);
+
+/** 0 is Sunday. */
+export const useFirstWeekday = (): number => useSetting(firstWeekdaySetting) ?? deviceFirstWeekday();
 
 /** The currency that a new amount starts with. */
 export const deviceCurrency = (): string => getLocales()[0].currencyCode ?? '';

@@ -1,10 +1,9 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { Language } from '../locales';
 import { parseDecimal } from '../records/numberEntry';
-import { DAY_MS, fromLocalDay, HOUR_MS, MINUTE_MS } from '../records/time';
-import { createTranslate, type Translate } from './translate';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../records/time';
+import { createTranslate, isRightToLeft, type Translate } from './translate';
 
-export const DATE_PATTERNS = { dmy: 'dd/MM/yyyy', mdy: 'MM/dd/yyyy', ymd: 'yyyy-MM-dd' } as const;
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 
 /** How the owner reads: the device's habits, with their own choices laid over. */
 export interface Conventions {
@@ -12,7 +11,7 @@ export interface Conventions {
   /** A BCP 47 tag in that language, such as `de-CH`. */
   tag: string;
   /** Null for the order and month names of `tag`. */
-  dateOrder: keyof typeof DATE_PATTERNS | null;
+  dateOrder: (typeof DATE_ORDERS)[number] | null;
   hour12: boolean;
 }
 
@@ -45,51 +44,79 @@ function cached<Options, Formatter>(make: (options: Options) => Formatter): (opt
   };
 }
 
-function createFormats({ tag, dateOrder, hour12 }: Conventions, rtl: boolean, t: Translate) {
-  const numbers = cached((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(tag, options));
-  const dates = cached(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, options),
-  );
-  const hours: Intl.DateTimeFormatOptions = hour12
-    ? { hour: 'numeric', hour12 }
-    : { hour: '2-digit', hourCycle: 'h23' };
-  const decimalMark = numbers({}).format(1.5).includes(',') ? ',' : '.';
+/** A date whose UTC fields are what this device's clock shows at `moment`. */
+function wallClock(moment: Moment): Date {
+  const date = new Date(moment);
+  return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
+}
 
-  /** Keeps a figure reading left to right, sign first, inside right-to-left text. */
+function createFormats({ language, tag, dateOrder, hour12 }: Conventions, t: Translate) {
+  const numbers = cached((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(tag, options));
+  // A formatter keeps the time zone that it was made in, even after travel, so all are made in UTC.
+  const dates = cached(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, { timeZone: 'UTC', ...options }),
+  );
+  const dateParts = (moment: Moment, parts: Intl.DateTimeFormatOptions) =>
+    dates(parts).format(parts.timeZone ? new Date(moment) : wallClock(moment));
+  // With `hour12`, Hermes on iOS asks for "0:30 PM" in regions that use 24 hours.
+  const hours: Intl.DateTimeFormatOptions = hour12
+    ? { hour: 'numeric', hourCycle: 'h12' }
+    : { hour: '2-digit', hourCycle: 'h23' };
+
+  const decimalMark = numbers({}).format(1.5).includes(',') ? ',' : '.';
+  const groupMark = /[.,]/.exec(numbers({}).format(1_000_000))?.[0] ?? '';
+  const westernDigits = numbers({}).format(1) === '1';
+
+  const rtl = isRightToLeft(language);
+  /** Keeps a figure reading left to right inside right-to-left text. */
   const isolate = (figure: string) => (rtl ? `\u2066${figure}\u2069` : figure);
-  const unsigned = (value: number, digits: number) =>
-    numbers({ minimumFractionDigits: digits, maximumFractionDigits: digits }).format(Math.abs(value));
   const withSign = (value: number, digits: number, plus: string) => {
-    const size = unsigned(value, digits);
-    const sign = size === unsigned(0, digits) ? '' : value < 0 ? '−' : plus;
-    return sign === '' ? size : isolate(sign + size);
+    // Rounded here, since iOS rounds a half to the even digit and the others round it up.
+    const rounded = Number(Math.abs(value).toFixed(digits));
+    const size = numbers({ minimumFractionDigits: digits, maximumFractionDigits: digits }).format(rounded);
+    const sign = rounded === 0 ? '' : value < 0 ? '−' : plus;
+    if (sign === '') return size;
+    // A sign stands to the left of 0–9, and to the right of Arabic-Indic digits.
+    return westernDigits ? isolate(sign + size) : `\u2067${sign}${size}\u2069`;
   };
   const signed = (value: number, digits = 1) => withSign(value, digits, '+');
-  const date = (moment: Moment) =>
-    dateOrder
-      ? isolate(lightFormat(new Date(moment), DATE_PATTERNS[dateOrder]))
-      : dates({ year: 'numeric', month: 'short', day: 'numeric' }).format(new Date(moment));
-  const time = (moment: Moment) => dates({ ...hours, minute: '2-digit' }).format(new Date(moment));
-  const groupMark = decimalMark === ',' ? '.' : ',';
+
+  const dateInUtc = (date: Date) => {
+    if (!dateOrder) return dates({ year: 'numeric', month: 'short', day: 'numeric' }).format(date);
+    const [y, m, d] = date.toISOString().split(/[-T]/);
+    const dmy = [d, m, y].join(language === 'de' ? '.' : '/');
+    const text = { dmy, mdy: `${m}/${d}/${y}`, ymd: `${y}-${m}-${d}` }[dateOrder];
+    if (westernDigits) return isolate(text);
+    // Arabic-Indic dates are read from the right, like the words around them.
+    const digits = text.replace(/\d/g, (digit) => numbers({}).format(Number(digit)));
+    return digits.replace(/[-/]/g, '\u200f$&');
+  };
+  const date = (moment: Moment) => dateInUtc(wallClock(moment));
+  const time = (moment: Moment) => dateParts(moment, { ...hours, minute: '2-digit' });
 
   return {
     isolate,
     signed,
     date,
     time,
-    /** The mark that this reader would group thousands with: see `parseDecimal`. */
+    /** Any other parts of a date, such as its month. */
+    dateParts,
+    /** The point or comma that this reader groups thousands with, if either: see `parseDecimal`. */
     groupMark,
     number: (value: number, digits = 0) => withSign(value, digits, ''),
     /** "+3.0 s/day" */
     rate: (secPerDay: number) => t('units.rate', { value: signed(secPerDay) }),
     /** A calendar day, `YYYY-MM-DD`. */
-    day: (day: string) => date(fromLocalDay(day)),
+    day: (day: string) => dateInUtc(new Date(day)),
     dateTime: (moment: Moment) => t('units.dateTime', { date: date(moment), time: time(moment) }),
     /** The time to the second. */
-    clock: (moment: Moment) =>
-      dates({ ...hours, minute: '2-digit', second: '2-digit' }).format(new Date(moment)),
-    /** Any other parts of a date, such as its weekday. */
-    dateParts: (moment: Moment, parts: Intl.DateTimeFormatOptions) => dates(parts).format(new Date(moment)),
+    clock: (moment: Moment) => dateParts(moment, { ...hours, minute: '2-digit', second: '2-digit' }),
+    /** A full hour of any day. */
+    hour: (hour: number) => dates({ ...hours, minute: '2-digit' }).format(hour * HOUR_MS),
+    /** Weekday 0 is Sunday, as 4 January 1970 was. */
+    weekday: (weekday: number, width: 'long' | 'short' | 'narrow') =>
+      dates({ weekday: width }).format((3 + weekday) * DAY_MS),
     /** An exact amount: it never has more digits than a number holds. */
     money(amount: string, currency?: string | null) {
       const digits = amount.includes('.') ? Math.max(2, amount.length - amount.indexOf('.') - 1) : 0;
@@ -113,8 +140,7 @@ function createFormats({ tag, dateOrder, hour12 }: Conventions, rtl: boolean, t:
 
 export function createLocale(conventions: Conventions): Locale {
   const { language } = conventions;
-  const rtl = language === 'ar';
   const t: Translate = createTranslate(language, (count) => format.number(count));
-  const format = createFormats(conventions, rtl, t);
-  return { language, rtl, t, format };
+  const format = createFormats(conventions, t);
+  return { language, rtl: isRightToLeft(language), t, format };
 }

@@ -12,18 +12,33 @@ export type TranslationKey = Paths<typeof translations.en>;
 /** `count` chooses the plural form. */
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
+export const isRightToLeft = (language: Language): boolean => language === 'ar';
+
+const LATIN = /[a-z]/i;
+const ARABIC = /[\u0621-\u064a]/;
+
+/** A Latin name inside an Arabic sentence would otherwise pull the digits and punctuation beside it out of order. */
+const setApart = (value: string) => (LATIN.test(value) ? `\u2068${value}\u2069` : value);
+
+/** Phones and browsers take a paragraph's direction from its first letter, whatever the layout's direction is. */
+const startRightToLeft = (text: string) => (ARABIC.test(text.charAt(0)) ? text : `\u200f${text}`);
+
 /** `formatCount` writes `%{count}` in the reader's digits. */
 export function createTranslate(
   language: Language,
   formatCount: (count: number) => string = String,
 ): Translate {
+  const rtl = isRightToLeft(language);
   const i18n = new I18n(translations, { locale: language, defaultLocale: 'en', enableFallback: true });
   i18n.pluralization.register('ar', withPluralRules({ pluralizer: ar, includeZero: false }));
   // One pass over the sentence, so that a watch named "%{count}" or "$&" stays as typed.
-  i18n.interpolate = (_, sentence, values) =>
-    sentence.replace(/%\{(\w+)\}/g, (placeholder, name: string) => {
-      const value: unknown = values[name];
-      return typeof value === 'number' ? formatCount(value) : String(value ?? placeholder);
+  i18n.interpolate = (_, sentence, values) => {
+    const text = sentence.replace(/%\{(\w+)\}/g, (placeholder, name: string) => {
+      const value: unknown = values[name] ?? placeholder;
+      if (typeof value === 'number') return formatCount(value);
+      return rtl ? setApart(String(value)) : String(value);
     });
+    return rtl && (text !== sentence || ARABIC.test(text)) ? startRightToLeft(text) : text;
+  };
   return (key, values) => i18n.t(key, values);
 }

@@ -1,3 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '../../context/locale';
+import { LANGUAGE_NAMES } from '../../utils/languageChoice';
+import Row from '../Row';
+import Section from '../Section';
+
 export default function LanguageSection() {
-  return null;
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('language.language')}>
+      <Row
+        icon="language"
+        title={t('language.title')}
+        lines={[LANGUAGE_NAMES[language], language !== 'en' && t('language.machineMade')]}
+        onPress={() => navigation.navigate('Language')}
+      />
+    </Section>
+  );
 }
