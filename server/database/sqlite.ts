@@ -44,6 +44,8 @@ function openFile(dataDir: string): Sqlite.Database {
   connection.pragma('wal_autocheckpoint = 16000');
   // An erased account leaves nothing in the file's free pages.
   connection.pragma('secure_delete = ON');
+  // Each statement's undo journal would otherwise copy records into the system's temporary folder.
+  connection.pragma('temp_store = MEMORY');
   return connection;
 }
 
