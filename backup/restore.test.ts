@@ -16,14 +16,17 @@ import {
   watchNamesOf,
 } from '../testing/backup';
 import { addReadingOn } from '../testing/store';
-import { recordsAccount } from './account';
+import { accountSetting } from '../db/syncState';
 import { checkBackup, clearCheckedBackup } from './check';
 import { previewRestore } from './preview';
 import { restoreBackup } from './restore';
 import { RESTORE_MODES } from './rules';
 import { undoRestore } from './undo';
 
-const join = ({ store }, account = 'a') => store.write((tx) => writeSetting(tx, recordsAccount, account));
+const join = ({ store }, account = 'a') =>
+  store.write((tx) =>
+    writeSetting(tx, accountSetting, { email: account, server: 'https://sync.test', state: 'signedIn' }),
+  );
 const remove = ({ store }, watch) => store.write((tx) => deleteWatch(tx, watch.id));
 const check = async (device, file) => (await checkBackup(device, sourceOf(file))).backup;
 const kinds = ({ add, change, remove }) => ({ add: add.kinds, change: change.kinds, remove: remove.kinds });

@@ -5,7 +5,7 @@ import type { Transaction } from '../db/transaction';
 import type { RecordVersion } from '../records/shapes';
 import { WIRE_LIMITS } from '../sync/protocol';
 import { chunks } from '../utils/chunks';
-import { accountOf } from './account';
+import { accountOf } from '../db/syncState';
 import { countChange, isLive, looksTheSame, noChanges, type Changes } from './changes';
 import type { CheckedBackup } from './check';
 import { putPhotoInPlace } from './incomingPhotos';

@@ -10,7 +10,7 @@ import {
 import type { Reader } from '../db/sql';
 import type { RecordVersion } from '../records/shapes';
 import { chunks } from '../utils/chunks';
-import { accountOf } from './account';
+import { accountOf } from '../db/syncState';
 import {
   countChange,
   countIn,

@@ -3,6 +3,8 @@ import { migrate } from './migrations';
 import { atomically, type Connection, type Reader } from './sql';
 import { Transaction, type Sources, type Topic } from './transaction';
 
+const QUIET_MS = 2000;
+
 type Listener = (changed: ReadonlySet<Topic>) => void;
 
 /**
@@ -12,6 +14,8 @@ type Listener = (changed: ReadonlySet<Topic>) => void;
 export class Store {
   private readonly inTurn = pLimit(1);
   private readonly listeners = new Set<Listener>();
+  private unannounced = new Set<Topic>();
+  private announcedAt = 0;
 
   private constructor(
     private readonly connection: Connection,
@@ -30,15 +34,43 @@ export class Store {
 
   /** All of `change` is stored, or none of it. */
   async write<T>(change: (tx: Transaction) => Promise<T>): Promise<T> {
-    const tx = new Transaction(this.connection, this.sources);
-    const result = await this.inTurn(() => atomically(this.connection, () => change(tx)));
-    if (tx.changed.size > 0) this.listeners.forEach((listener) => listener(tx.changed));
+    const result = await this.commit(change);
+    this.announce();
     return result;
+  }
+
+  /** For a long run of writes, of which listeners hear only every few seconds. End the run with `announce`. */
+  async writeQuietly<T>(change: (tx: Transaction) => Promise<T>): Promise<T> {
+    const result = await this.commit(change);
+    if (Math.abs(this.sources.now() - this.announcedAt) >= QUIET_MS) this.announce();
+    return result;
+  }
+
+  /** Tells listeners of the writes that they have not heard of. */
+  announce(): void {
+    const changed = this.unannounced;
+    if (changed.size === 0) return;
+    this.unannounced = new Set();
+    this.announcedAt = this.sources.now();
+    this.listeners.forEach((listener) => listener(changed));
   }
 
   /** Calls back after each committed write. Returns the way to stop. */
   subscribe(listener: Listener): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
+  }
+
+  private async commit<T>(change: (tx: Transaction) => Promise<T>): Promise<T> {
+    const tx = new Transaction(this.connection, this.sources);
+    const result = await this.inTurn(() =>
+      atomically(this.connection, async () => {
+        const changed = await change(tx);
+        await tx.finish();
+        return changed;
+      }),
+    );
+    tx.changed.forEach((topic) => this.unannounced.add(topic));
+    return result;
   }
 }

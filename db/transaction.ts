@@ -1,3 +1,4 @@
+import { EDIT_ID_LENGTH, EDITS_KEPT, parentIds } from '../records/lineage';
 import { shapes, type Data, type RecordType, type RecordVersion } from '../records/shapes';
 import { toInstant } from '../records/time';
 import { chunks } from '../utils/chunks';
@@ -15,16 +16,35 @@ export interface Sources {
 }
 
 const ROWS_PER_STATEMENT = 1000;
-const UPSERT = `
-  INSERT INTO records (${ROW_COLUMNS.join(', ')})
-  SELECT ${ROW_COLUMNS.map((_, i) => `value ->> ${i}`).join(', ')} FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET ${ROW_COLUMNS.slice(1)
-    .map((column) => `${column} = excluded.${column}`)
-    .join(', ')}`;
+
+/** A statement that writes a JSON array of rows. `merges` gives the SQL for columns that build on the stored row. */
+export function upsertSql(columns: readonly string[], merges: Record<string, string>): string {
+  const updates = {
+    ...Object.fromEntries(columns.slice(1).map((name) => [name, `excluded.${name}`])),
+    ...merges,
+  };
+  return `
+    INSERT INTO records (${columns.join(', ')})
+    SELECT ${columns.map((_, i) => `value ->> ${i}`).join(', ')} FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${Object.entries(updates)
+      .map((update) => update.join(' = '))
+      .join(', ')}`;
+}
+
+const WRITE_EDITS = upsertSql([...ROW_COLUMNS, 'edits', 'ownEdit', 'editedAt'], {
+  edits: `substr(excluded.edits || replace(edits, excluded.edits, ''), 1, ${EDITS_KEPT * EDIT_ID_LENGTH})`,
+  replacedAt: 'iif(editedAt IS NULL, updatedAt, replacedAt)',
+  deletedWith: 'NULL',
+  refused: '0',
+});
 
 /** The one way that records are written. `Store.write` hands it out. */
 export class Transaction implements Reader {
   readonly changed = new Set<Topic>();
+  /** The parents of each record that this write deletes. */
+  private readonly deleted = new Map<string, string[]>();
+  private editId?: string;
+  private editTime?: number;
 
   constructor(
     private readonly connection: Connection,
@@ -42,7 +62,7 @@ export class Transaction implements Reader {
 
   /** A stamp for an edit made now. It exceeds the version that it replaces, whatever the clock says. */
   stampAfter(replaced?: Pick<RecordVersion, 'updatedAt'>): string {
-    return toInstant(Math.max(this.sources.now(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0));
+    return toInstant(Math.max(this.editedAt(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0));
   }
 
   /** Creates or edits a record, and returns its id. */
@@ -78,12 +98,47 @@ export class Transaction implements Reader {
     );
   }
 
-  /** Stores versions exactly as given, over whatever is there. */
+  /**
+   * Stores versions exactly as given, over whatever is there. A pending one with a stamp from `stampAfter`
+   * is the owner's edit: sync corrects its stamp by server time, and tells the owner if it loses.
+   */
   async put(versions: readonly RecordVersion[], { pending }: { pending: boolean }): Promise<void> {
+    if (versions.length === 0) return;
+    const edit = (this.editId ??= this.sources.newId().slice(-EDIT_ID_LENGTH));
+    const now = this.editedAt();
     for (const chunk of chunks(versions, ROWS_PER_STATEMENT)) {
-      await this.run(UPSERT, [JSON.stringify(chunk.map((version) => toRow(version, pending)))]);
-      this.changed.add('records');
-      if (pending) this.changed.add('pending');
+      const deleting = chunk.filter(({ deleted }) => deleted).map(({ id }) => id);
+      if (deleting.length > 0)
+        for (const [id, before] of await getVersions(this, deleting)) this.deleted.set(id, parentIds(before));
+      const rows = chunk.map((version) => {
+        const own = pending && Date.parse(version.updatedAt) >= now;
+        return [...toRow(version, pending), edit, own ? edit : null, own ? now : null];
+      });
+      await this.run(WRITE_EDITS, [JSON.stringify(rows)]);
     }
+    this.changed.add('records');
+    if (pending && !this.changed.has('pending')) {
+      await this.run('UPDATE syncState SET waitingSince = ? WHERE waitingSince IS NULL', [now]);
+      this.changed.add('pending');
+    }
+  }
+
+  /** Notes which records went with their watch or session. `Store` calls this before it commits. */
+  async finish(): Promise<void> {
+    const takenAlong = [...this.deleted].flatMap(([id, parents]) => {
+      const parent = parents.find((parentId) => this.deleted.has(parentId));
+      return parent ? [[id, { id: parent, edit: this.editId }]] : [];
+    });
+    for (const chunk of chunks(takenAlong, ROWS_PER_STATEMENT)) {
+      await this.run(
+        'UPDATE records SET deletedWith = gone.value -> 1 FROM json_each(?) AS gone WHERE records.id = gone.value ->> 0 AND deleted',
+        [JSON.stringify(chunk)],
+      );
+    }
+  }
+
+  /** Everything in one write is edited at one moment. */
+  private editedAt(): number {
+    return (this.editTime ??= Math.floor(this.sources.now()));
   }
 }

@@ -14,6 +14,13 @@ export interface TimeFix {
 export const timeAt = (fix: TimeFix, monotonicMs: number): number =>
   fix.serverMs + monotonicMs - fix.monotonicMs;
 
+/** The fix that one round trip gives. */
+export const toTimeFix = (serverMs: number, sent: number, received: number): TimeFix => ({
+  serverMs,
+  monotonicMs: (sent + received) / 2,
+  uncertaintyMs: Math.ceil((received - sent) / 2),
+});
+
 /** Asks several times and keeps the shortest round trip. Null if nothing usable came within the timeout. */
 export async function fetchTimeFix(serverUrl: string, monotonicNow: () => number): Promise<TimeFix | null> {
   const deadline = new AbortController();
@@ -28,9 +35,8 @@ export async function fetchTimeFix(serverUrl: string, monotonicNow: () => number
     // A captive portal answers too, with a page of its own.
     const serverMs = Date.parse(String(reply?.data?.now));
     if (Number.isNaN(serverMs)) break;
-    const uncertaintyMs = Math.ceil((received - sent) / 2);
-    if (!best || uncertaintyMs < best.uncertaintyMs)
-      best = { serverMs, monotonicMs: (sent + received) / 2, uncertaintyMs };
+    const fix = toTimeFix(serverMs, sent, received);
+    if (!best || fix.uncertaintyMs < best.uncertaintyMs) best = fix;
   }
   clearTimeout(timer);
   return best;

@@ -1,0 +1,113 @@
+import { watchIdOf, type TrackedVersion } from '../records/lineage';
+import { RECORD_TYPES } from '../records/shapes';
+import { DAY_MS } from '../records/time';
+import { DELETED_PHOTO_DAYS } from './photos';
+import { count, type Reader } from './sql';
+import { LOCAL_COLUMNS, toLocal, type LocalRow, type LocalVersion } from './syncRecords';
+import type { Transaction } from './transaction';
+
+const parseVersion = ({ version }: { version: string }): TrackedVersion => JSON.parse(version);
+
+function versionJson({ type, id, updatedAt, deleted, data, edits, deletedWith }: TrackedVersion): string {
+  return JSON.stringify({ type, id, updatedAt, deleted, data, edits, deletedWith });
+}
+
+async function insertRows(tx: Transaction, table: string, rows: unknown[][]): Promise<void> {
+  const values = rows[0]?.map((_, i) => `value ->> ${i}`).join(', ');
+  if (values)
+    await tx.run(`REPLACE INTO ${table} SELECT ${values} FROM json_each(?)`, [JSON.stringify(rows)]);
+}
+
+export const markUnsettled = (tx: Transaction, ids: Iterable<string>): Promise<void> =>
+  insertRows(
+    tx,
+    'unsettled',
+    Array.from(ids, (id) => [id]),
+  );
+
+export async function listUnsettled(reader: Reader): Promise<string[]> {
+  return (await reader.all<{ id: string }>('SELECT id FROM unsettled')).map(({ id }) => id);
+}
+
+export const clearUnsettled = (tx: Transaction): Promise<void> => tx.run('DELETE FROM unsettled');
+
+/** The live records of those unsettled watches and sessions that are deleted. */
+export async function listOrphans(reader: Reader): Promise<LocalVersion[]> {
+  const gone = 'SELECT id FROM unsettled CROSS JOIN records USING (id) WHERE deleted';
+  const rows = await reader.all<LocalRow>(
+    `SELECT ${LOCAL_COLUMNS} FROM records
+     WHERE readable = 1 AND type IN (SELECT value FROM json_each(?)) AND watchId IN (${gone})
+     UNION
+     SELECT ${LOCAL_COLUMNS} FROM records INDEXED BY readingsOfSession
+     WHERE readable = 1 AND type = 'manualReading' AND data ->> 'sessionId' IN (SELECT +id FROM (${gone}))`,
+    [JSON.stringify(RECORD_TYPES)],
+  );
+  return rows.map(toLocal);
+}
+
+/** Keeps the last content of records that sync is deleting. */
+export function keepDisplaced(tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> {
+  const now = tx.sources.now();
+  return insertRows(
+    tx,
+    'displaced',
+    versions.map((live) => [live.id, watchIdOf(live), now, versionJson(live)]),
+  );
+}
+
+export async function listDisplaced(reader: Reader, watchIds: readonly string[]): Promise<TrackedVersion[]> {
+  const rows = await reader.all<{ version: string }>(
+    'SELECT version FROM displaced WHERE watchId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(watchIds)],
+  );
+  return rows.map(parseVersion);
+}
+
+/** Drops old content, except that of a watch for which the owner may still put something back. */
+export function expireDisplaced(tx: Transaction): Promise<void> {
+  return tx.run(
+    `DELETE FROM displaced WHERE displacedAt < ?
+     AND coalesce(watchId, '') NOT IN (SELECT watchId FROM lostEdits WHERE watchId IS NOT NULL)`,
+    [tx.sources.now() - DELETED_PHOTO_DAYS * DAY_MS],
+  );
+}
+
+export interface LostVersion {
+  /** Versions that were lost to one deletion share the deleted record's id as their topic. */
+  topic: string;
+  watchId: string | null;
+  version: TrackedVersion;
+}
+
+export function keepLost(tx: Transaction, lost: readonly LostVersion[]): Promise<void> {
+  const now = tx.sources.now();
+  const rows = lost.map(({ topic, watchId, version }) => [
+    topic,
+    version.id,
+    watchId,
+    now,
+    versionJson(version),
+  ]);
+  return insertRows(tx, 'lostEdits', rows);
+}
+
+/** Newest first. With no `topic`, all of them. */
+export async function listLost(reader: Reader, topic: string | null = null): Promise<LostVersion[]> {
+  const rows = await reader.all<Omit<LostVersion, 'version'> & { version: string }>(
+    'SELECT topic, watchId, version FROM lostEdits WHERE topic = coalesce(?, topic) ORDER BY rowid DESC',
+    [topic],
+  );
+  return rows.map((row) => ({ ...row, version: parseVersion(row) }));
+}
+
+export const countLostTopics = (reader: Reader): Promise<number> =>
+  count(reader, 'SELECT count(DISTINCT topic) AS n FROM lostEdits');
+
+export async function forgetLost(tx: Transaction, lost: readonly LostVersion[]): Promise<void> {
+  if (lost.length === 0) return;
+  await tx.run(
+    'DELETE FROM lostEdits WHERE (topic, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
+    [JSON.stringify(lost.map(({ topic, version }) => [topic, version.id]))],
+  );
+  tx.changed.add('records');
+}

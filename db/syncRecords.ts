@@ -1,0 +1,138 @@
+import { lastEdit, type TrackedVersion } from '../records/lineage';
+import { chunks } from '../utils/chunks';
+import { ROW_COLUMNS, toRow, toVersion, type VersionRow } from './rows';
+import { count, type Reader } from './sql';
+import { upsertSql, type Transaction } from './transaction';
+
+export const Pending = {
+  no: 0,
+  /** Only the server's acknowledgement confirms it. */
+  unsent: 1,
+  /** It was confirmed once, and the server may have lost it. Finding it there is enough. */
+  inDoubt: 2,
+} as const;
+
+export interface LocalVersion extends TrackedVersion {
+  /** One of `Pending`. */
+  pending: number;
+  /** The owner made its last edit on this device. */
+  own: boolean;
+}
+
+export type LocalRow = VersionRow & {
+  edits: string;
+  ownEdit: string | null;
+  deletedWith: string | null;
+  pending: number;
+};
+
+export const LOCAL_COLUMNS = 'type, id, updatedAt, deleted, data, edits, ownEdit, deletedWith, pending';
+const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
+/** Few enough that the screen gets a turn between two statements of a large pull. */
+const ROWS_PER_STATEMENT = 250;
+
+export function toLocal(row: LocalRow): LocalVersion {
+  const tracked = { ...toVersion(row), edits: row.edits, deletedWith: JSON.parse(row.deletedWith ?? 'null') };
+  return { ...tracked, pending: row.pending, own: row.ownEdit === lastEdit(tracked) };
+}
+
+export async function getLocalVersions(
+  reader: Reader,
+  ids: readonly string[],
+): Promise<Map<string, LocalVersion>> {
+  const rows = await reader.all<LocalRow>(`SELECT ${LOCAL_COLUMNS} FROM records WHERE ${AMONG_IDS}`, [
+    JSON.stringify(ids),
+  ]);
+  return new Map(rows.map((row) => [row.id, toLocal(row)]));
+}
+
+const WRITE_TRACKED = upsertSql([...ROW_COLUMNS, 'edits', 'deletedWith'], { editedAt: 'NULL', refused: '0' });
+
+/** Stores versions that are no edit by the owner: what the server sent, and sync's own repairs. */
+export async function putTracked(
+  tx: Transaction,
+  versions: readonly TrackedVersion[],
+  { pending }: { pending: boolean },
+): Promise<void> {
+  for (const chunk of chunks(versions, ROWS_PER_STATEMENT)) {
+    const rows = chunk.map((version) => [
+      ...toRow(version, pending),
+      version.edits,
+      version.deletedWith && JSON.stringify(version.deletedWith),
+    ]);
+    await tx.run(WRITE_TRACKED, [JSON.stringify(rows)]);
+    tx.changed.add('records');
+  }
+}
+
+/** Watches come first, then sessions, so that no device learns of a record before it learns of its parent. */
+export async function listToPush(reader: Reader, limit: number): Promise<LocalVersion[]> {
+  const rows = await reader.all<LocalRow>(
+    `SELECT ${LOCAL_COLUMNS} FROM records WHERE pending > 0 AND refused = 0
+     ORDER BY type <> 'watch', type <> 'session' LIMIT ?`,
+    [limit],
+  );
+  return rows.map(toLocal);
+}
+
+/** Changes the rows that still hold these versions. One that was edited meanwhile is left as it is. */
+async function updateUnchanged(tx: Transaction, versions: readonly TrackedVersion[], change: string) {
+  if (versions.length === 0) return;
+  await tx.run(
+    `UPDATE records SET ${change} FROM json_each(?) AS sent
+     WHERE records.id = sent.value ->> 0 AND updatedAt = sent.value ->> 1 AND edits = sent.value ->> 2`,
+    [JSON.stringify(versions.map(({ id, updatedAt, edits }) => [id, updatedAt, edits]))],
+  );
+}
+
+export const markConfirmed = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>
+  updateUnchanged(tx, versions, `pending = ${Pending.no}`);
+
+export const markInDoubt = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>
+  updateUnchanged(tx, versions, `pending = ${Pending.inDoubt}`);
+
+export const markRefused = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>
+  updateUnchanged(tx, versions, 'refused = pending > 0');
+
+/** Has the next correction stamp these anew, whatever they replaced. */
+export const markForRestamp = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>
+  updateUnchanged(tx, versions, `editedAt = ${Math.floor(tx.sources.now())}, replacedAt = NULL`);
+
+export const retryRefused = (tx: Transaction): Promise<void> =>
+  tx.run('UPDATE records SET refused = 0 WHERE pending > 0 AND refused = 1');
+
+export const countPendingRecords = (reader: Reader): Promise<number> =>
+  count(reader, 'SELECT count(*) AS n FROM records WHERE pending > 0');
+
+export async function hasPendingRecords(reader: Reader): Promise<boolean> {
+  return (await count(reader, 'SELECT EXISTS (SELECT 1 FROM records WHERE pending > 0) AS n')) > 0;
+}
+
+/** What the device's clock read at each edit whose stamp is not yet corrected. */
+export async function listEditTimes(reader: Reader): Promise<number[]> {
+  const rows = await reader.all<{ editedAt: number }>(
+    'SELECT DISTINCT editedAt FROM records WHERE editedAt IS NOT NULL',
+  );
+  return rows.map(({ editedAt }) => editedAt);
+}
+
+/**
+ * Stamps each edit with its true time, or just past the version that it replaces if that is later.
+ * A stamp that is less than a second past the true time stays: it orders quick successive edits.
+ */
+export function writeTrueTimes(
+  tx: Transaction,
+  times: [editedAt: number, trueTime: string][],
+): Promise<void> {
+  const later = (stamp: string, seconds: number) =>
+    `strftime('%Y-%m-%dT%H:%M:%fZ', ${stamp}, '+${seconds} seconds')`;
+  const trueTime = 'edit.value ->> 1';
+  return tx.run(
+    `UPDATE records SET editedAt = NULL, updatedAt = iif(
+       updatedAt BETWEEN ${trueTime} AND ${later(trueTime, 1)},
+       updatedAt,
+       max(${trueTime}, coalesce(${later('replacedAt', 0.001)}, '')))
+     FROM json_each(?) AS edit WHERE editedAt = edit.value ->> 0`,
+    [JSON.stringify(times)],
+  );
+}

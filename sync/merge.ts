@@ -1,0 +1,93 @@
+import { keepDisplaced, keepLost, markUnsettled } from '../db/syncConflicts';
+import {
+  getLocalVersions,
+  markConfirmed,
+  markInDoubt,
+  Pending,
+  putTracked,
+  type LocalVersion,
+} from '../db/syncRecords';
+import type { Transaction } from '../db/transaction';
+import {
+  includesEdit,
+  isParent,
+  lastEdit,
+  parentIds,
+  watchIdOf,
+  type TrackedVersion,
+} from '../records/lineage';
+import { compareVersions, type WireRecord } from './protocol';
+import { fromWire, sameContent, toWire } from './versions';
+
+/** Whether `mine` holds something that the owner chose, and `winner` lacks. */
+function holdsOwnersWork(mine: TrackedVersion, winner: TrackedVersion): boolean {
+  if (mine.deletedWith || sameContent(mine, winner)) return false;
+  if (mine.deleted || winner.deleted) return true;
+  if (mine.type === 'wearEntry') return Boolean(mine.data.note) && mine.data.note !== winner.data.note;
+  return mine.type !== 'photo' && mine.type !== 'session';
+}
+
+/** An edit is lost, acknowledged or not, when it gives way to a version whose author had not seen it. */
+function isLost(mine: LocalVersion, winner: TrackedVersion): boolean {
+  return mine.own && !includesEdit(winner, lastEdit(mine)) && holdsOwnersWork(mine, winner);
+}
+
+export interface Replacement {
+  mine?: LocalVersion;
+  winner: TrackedVersion;
+}
+
+/** The one way that sync overwrites a record: what it deletes and what the owner loses are both kept. */
+export async function replaceVersions(
+  tx: Transaction,
+  replacements: readonly Replacement[],
+  { pending }: { pending: boolean },
+): Promise<void> {
+  const displaced = replacements.flatMap(({ mine, winner }) =>
+    mine && !mine.deleted && winner.deleted ? mine : [],
+  );
+  const lost = replacements.flatMap(({ mine, winner }) => {
+    if (!mine || !isLost(mine, winner)) return [];
+    const topic = winner.deleted ? (winner.deletedWith?.id ?? mine.id) : `${mine.id} ${lastEdit(mine)}`;
+    return { topic, watchId: watchIdOf(mine) ?? watchIdOf(winner), version: mine };
+  });
+  await putTracked(
+    tx,
+    replacements.map(({ winner }) => winner),
+    { pending },
+  );
+  await keepDisplaced(tx, displaced);
+  await keepLost(tx, lost);
+}
+
+/** Takes in versions that the server holds. Correct the stamps of new edits first. */
+export async function mergeRecords(tx: Transaction, records: readonly WireRecord[]): Promise<void> {
+  const local = await getLocalVersions(
+    tx,
+    records.map(({ id }) => id),
+  );
+  const replacements: Replacement[] = [];
+  const found: LocalVersion[] = [];
+  const newerHere: LocalVersion[] = [];
+  const touched = new Set<string>();
+
+  for (const record of records) {
+    const theirs = fromWire(record);
+    const mine = local.get(theirs.id);
+    if (isParent(theirs)) touched.add(theirs.id);
+    for (const id of parentIds(theirs.deleted && mine ? mine : theirs)) touched.add(id);
+
+    if (!mine) replacements.push({ winner: theirs });
+    else if (compareVersions(theirs, mine) === 0) {
+      // A version restored from a backup lacks the history that the server's copy has.
+      if (theirs.edits !== mine.edits) replacements.push({ winner: theirs });
+      else if (mine.pending === Pending.inDoubt) found.push(mine);
+    } else if (compareVersions(record, toWire(mine)) > 0) replacements.push({ mine, winner: theirs });
+    else if (mine.pending === Pending.no) newerHere.push(mine);
+  }
+
+  await replaceVersions(tx, replacements, { pending: false });
+  await markConfirmed(tx, found);
+  await markInDoubt(tx, newerHere);
+  await markUnsettled(tx, touched);
+}

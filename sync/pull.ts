@@ -1,0 +1,25 @@
+import { noteStamp, readSyncState, writeSyncState } from '../db/syncState';
+import { mergeRecords } from './merge';
+import type { Round } from './round';
+import { settle } from './settle';
+import { correctStamps } from './stamps';
+
+/** Takes in all that the server has since the last pull. Each page is stored together with its cursor. */
+export async function pullRecords({ store, api, offsetMs, report, notice }: Round): Promise<void> {
+  for (let done = 0; ;) {
+    const { since, seen } = await store.read(readSyncState);
+    const { records, next, more } = await api.pull(since, seen);
+    notice(records);
+    await store.writeQuietly(async (tx) => {
+      await correctStamps(tx, offsetMs);
+      if (records.length > 0) await mergeRecords(tx, records);
+      if (!more) await settle(tx);
+      if (next === since) return;
+      await writeSyncState(tx, { since: next });
+      await noteStamp(tx, next);
+    });
+    if (!more) return store.announce();
+    done += records.length;
+    report({ step: 'receiving', done, total: null });
+  }
+}

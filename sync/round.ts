@@ -1,0 +1,25 @@
+import type { PhotoFiles } from '../db/photos';
+import type { Store } from '../db/store';
+import type { Api } from './api';
+import type { Problem } from './problems';
+
+export interface Progress {
+  step: 'checking' | 'receiving' | 'sending' | 'sendingPhotos' | 'receivingPhotos';
+  done: number;
+  /** Null where the server does not say how much is to come. */
+  total: number | null;
+}
+
+/** What the steps of one round of sync share. */
+export interface Round {
+  store: Store;
+  files: PhotoFiles;
+  api: Api;
+  /** Server time less device time. */
+  offsetMs: number;
+  report(progress: Progress): void;
+  /** Notes the types of the records that passed, so that photos are looked over only when one changed. */
+  notice(records: readonly { type: string }[]): void;
+  /** What was left undone while the rest went on. */
+  problems: Problem[];
+}

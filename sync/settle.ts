@@ -1,0 +1,91 @@
+import {
+  clearUnsettled,
+  forgetLost,
+  listDisplaced,
+  listLost,
+  listOrphans,
+  listUnsettled,
+} from '../db/syncConflicts';
+import { getLocalVersions } from '../db/syncRecords';
+import type { Transaction } from '../db/transaction';
+import {
+  EDIT_ID_LENGTH,
+  includesEdit,
+  isParent,
+  lastEdit,
+  parentIds,
+  type TrackedVersion,
+} from '../records/lineage';
+import { replaceVersions } from './merge';
+import { justAfter, sameContent } from './versions';
+
+const withParents = (tx: Transaction, versions: readonly TrackedVersion[]) =>
+  getLocalVersions(tx, [...new Set(versions.flatMap((version) => [version.id, ...parentIds(version)]))]);
+
+/** When an edit of a watch or session beat its deletion, brings back the records that the deletion took along. */
+async function undoLostDeletions(tx: Transaction, displaced: readonly TrackedVersion[]): Promise<void> {
+  if (displaced.length === 0) return;
+  const stored = await withParents(tx, displaced);
+  const replacements = displaced.flatMap((content) => {
+    const mine = stored.get(content.id);
+    const parent = mine?.deletedWith && stored.get(mine.deletedWith.id);
+    // A parent that was restored in knowledge of the deletion has come back with just what the owner wanted.
+    if (!mine?.deletedWith || !parent || includesEdit(parent, mine.deletedWith.edit)) return [];
+    if (parentIds(content).some((id) => stored.get(id)?.deleted)) return [];
+    return { mine, winner: { ...content, updatedAt: justAfter(mine.updatedAt) } };
+  });
+  await replaceVersions(tx, replacements, { pending: true });
+}
+
+/** Deletes what was added to a watch or session while another device deleted it. Its author can put it back. */
+async function deleteOrphans(tx: Transaction): Promise<void> {
+  const orphans = await listOrphans(tx);
+  if (orphans.length === 0) return;
+  const stored = await withParents(tx, orphans);
+  const replacements = orphans.flatMap((mine) => {
+    const parent = parentIds(mine)
+      .map((id) => stored.get(id))
+      .find((version) => version?.deleted);
+    if (!parent) return [];
+    // Whoever deleted the parent had not seen the last edit, and so the tombstone's history leaves it out.
+    const edits = mine.edits.slice(EDIT_ID_LENGTH);
+    const deletedWith = parent.deletedWith ?? { id: parent.id, edit: lastEdit(parent) };
+    return {
+      mine,
+      winner: { ...mine, updatedAt: justAfter(mine.updatedAt), deleted: true, data: {}, edits, deletedWith },
+    };
+  });
+  await replaceVersions(tx, replacements, { pending: true });
+}
+
+async function forgetReturnedEdits(tx: Transaction): Promise<void> {
+  const lost = await listLost(tx);
+  if (lost.length === 0) return;
+  const stored = await getLocalVersions(
+    tx,
+    lost.map(({ version }) => version.id),
+  );
+  const returned = lost.filter(({ version }) => {
+    const current = stored.get(version.id);
+    return current && sameContent(current, version);
+  });
+  await forgetLost(tx, returned);
+}
+
+/**
+ * Makes records agree with their watch and session. Call it only once a pull is complete: until then
+ * a deleted parent may be about to return. A parent that this device has never seen is not a deleted one.
+ */
+export async function settle(tx: Transaction): Promise<void> {
+  const touched = await listUnsettled(tx);
+  if (touched.length === 0) return;
+  const displaced = await listDisplaced(tx, touched);
+  await undoLostDeletions(tx, displaced.filter(isParent));
+  await undoLostDeletions(
+    tx,
+    displaced.filter((version) => !isParent(version)),
+  );
+  await deleteOrphans(tx);
+  await forgetReturnedEdits(tx);
+  await clearUnsettled(tx);
+}

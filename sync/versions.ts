@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { TrackedVersion } from '../records/lineage';
+import type { RecordVersion } from '../records/shapes';
+import { toInstant } from '../records/time';
+import { compareVersions, type WireRecord } from './protocol';
+
+/** A version's history travels inside `data`, which the server keeps without reading. */
+const HISTORY = '$sync';
+/** Holds `data` that is not an object, which only another kind of client writes. */
+const OTHER_VALUE = '$value';
+
+const historyShape = z.object({
+  edits: z.string(),
+  deletedWith: z.object({ id: z.string(), edit: z.string() }).optional(),
+});
+
+export function toWire({
+  type,
+  id,
+  updatedAt,
+  deleted,
+  data,
+  edits,
+  deletedWith,
+}: TrackedVersion): WireRecord {
+  const history =
+    edits || deletedWith ? { [HISTORY]: { edits, deletedWith: deletedWith ?? undefined } } : null;
+  return {
+    type,
+    id,
+    updatedAt,
+    deleted,
+    data: OTHER_VALUE in data ? data[OTHER_VALUE] : { ...data, ...history },
+  };
+}
+
+export function fromWire({ data: sent, ...record }: WireRecord): TrackedVersion {
+  const isObject = typeof sent === 'object' && !Array.isArray(sent);
+  const { [HISTORY]: given, ...data }: RecordVersion['data'] = isObject
+    ? { ...sent }
+    : { [OTHER_VALUE]: sent };
+  const history = historyShape.safeParse(given).data;
+  return { ...record, data, edits: history?.edits ?? '', deletedWith: history?.deletedWith ?? null };
+}
+
+/** Whether two versions differ in nothing but their stamps and history. */
+export const sameContent = (a: RecordVersion, b: RecordVersion): boolean =>
+  compareVersions({ ...a, updatedAt: b.updatedAt }, b) === 0;
+
+/**
+ * A stamp later than `stamp` by less than a millisecond. Sync's own repairs take it, so that
+ * they replace the version that they repair, and never an edit that the owner made to that version.
+ */
+export function justAfter(stamp: string): string {
+  const finerDigits = /\.\d{3}(\d+)/.exec(stamp)?.[1] ?? '';
+  return toInstant(Date.parse(stamp)).replace('Z', `${finerDigits}1Z`);
+}

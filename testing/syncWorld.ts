@@ -1,0 +1,157 @@
+import axios from 'axios';
+import Database from 'better-sqlite3';
+import { createHash } from 'node:crypto';
+import { nodeConnection } from '../db/nodeConnection';
+import { Store } from '../db/store';
+import { SyncClient } from '../sync/client';
+import { listLostEdits } from '../sync/lostEdits';
+import { readStatus } from '../sync/status';
+import { memoryPhotoFiles, START } from './store';
+import { createTestServer } from './testServer';
+
+export const SERVER = 'https://sync.test';
+export const EMAIL = 'ada@example.com';
+
+export const jpeg = (text) => [0xff, 0xd8, 0xff, ...Buffer.from(text)];
+
+/** Passes each call on, unless `before` throws. */
+const guarded = (target, before) =>
+  Object.fromEntries(
+    Object.entries(target).map(([name, call]) => [name, async (...args) => (before(), call(...args))]),
+  );
+
+function memorySecrets() {
+  let secret = null;
+  return {
+    read: async () => secret,
+    write: async (text) => void (secret = text),
+    remove: async () => void (secret = null),
+  };
+}
+
+/** One phone: the real store and sync client, on a clock, a network and a power supply that a test controls. */
+class Device {
+  online = true;
+  skewMs = 0;
+  /** `(call, deliver) => reply` stands between the device and the server. `call` is such as "POST /sync/push". */
+  intercept = null;
+  /** The app is killed after this many more steps on the database, the files or the network. */
+  stepsToLive = Infinity;
+  database = new Database(':memory:');
+  connection = nodeConnection(this.database);
+  disk = memoryPhotoFiles();
+  secrets = memorySecrets();
+  calls = [];
+
+  constructor(world) {
+    this.world = world;
+  }
+
+  /** Starts the app anew. Only what was committed is left of the last run. */
+  async launch() {
+    if (this.database.inTransaction) this.database.exec('ROLLBACK');
+    this.stepsToLive = Infinity;
+    const step = () => {
+      if (this.stepsToLive-- <= 0) throw new Error('The app was killed.');
+    };
+    const sources = { now: () => this.world.now + this.skewMs, newId: () => this.world.newId() };
+    this.store = await Store.open(guarded(this.connection, step), sources);
+    this.files = guarded(this.disk, step);
+    const adapter = async (config) => (step(), this.carry(config));
+    this.client = new SyncClient({
+      store: this.store,
+      files: this.files,
+      secrets: guarded(this.secrets, step),
+      adapter,
+    });
+    await this.client.tidy();
+    return this;
+  }
+
+  async carry(config) {
+    if (!this.online) throw new Error('The device is offline.');
+    const url = new URL(axios.getUri(config));
+    const call = `${config.method.toUpperCase()} ${url.pathname}`;
+    const body = config.data && Buffer.from(config.data);
+    const request = { call, origin: url.origin, headers: config.headers.toJSON(), body };
+    this.calls.push(request);
+    const deliver = async () => {
+      const reply = await this.world.server.app.inject({
+        ...request,
+        method: config.method,
+        url: url.pathname + url.search,
+      });
+      const data = config.responseType === 'arraybuffer' ? reply.rawPayload : reply.body;
+      return { status: reply.statusCode, headers: reply.headers, data };
+    };
+    return { headers: {}, ...(await (this.intercept?.(call, deliver, request) ?? deliver())) };
+  }
+
+  async signIn({ email = EMAIL, server = SERVER, handover = null } = {}) {
+    await this.client.mailCode(server, email);
+    return this.client.signIn(
+      { server, email, code: this.world.server.codeFor(email) },
+      async () => handover,
+    );
+  }
+
+  /** An edit by the owner, ten seconds after whatever came before. */
+  write(change) {
+    this.world.now += 10_000;
+    return this.store.write(change);
+  }
+
+  read = (query) => this.store.read(query);
+  sync = (options) => this.client.sync(options);
+  status = () => this.read((db) => readStatus(db, this.store.sources.now(), this.client.activity.problem));
+  lostEdits = () => this.read((db) => listLostEdits(db, Infinity));
+  /** The records of each push so far. */
+  pushes = () =>
+    this.calls.filter(({ call }) => call === 'POST /sync/push').map(({ body }) => JSON.parse(body).records);
+}
+
+/** The real server and any number of devices, on one clock that moves only when a test or an edit moves it. */
+export async function createWorld(serverOptions = {}) {
+  let ids = 0;
+  const devices = [];
+  const world = {
+    now: START,
+    newId: () =>
+      createHash('md5')
+        .update(String(ids++))
+        .digest('hex')
+        .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
+
+    async addDevice({ signedIn = true, ...settings } = {}) {
+      const device = await Object.assign(new Device(world), settings).launch();
+      devices.push(device);
+      if (signedIn) await device.signIn();
+      return device;
+    },
+
+    /** Back to an empty server and no devices. */
+    reset() {
+      for (const { database } of devices.splice(0)) database.close();
+      world.server.reset();
+      world.now = START;
+      ids = 0;
+    },
+  };
+  world.server = await createTestServer({ now: () => world.now, ...serverOptions });
+  return world;
+}
+
+/** Syncs the devices in turn until a whole turn uploads nothing. Throws if a round fails, or if they never come to rest. */
+export async function syncAll(...devices) {
+  const uploads = () =>
+    devices.flatMap(({ calls }) => calls).filter(({ call }) => /^POST \/(sync|photos$)/.test(call)).length;
+  for (let turn = 0; turn < 10; turn++) {
+    const before = uploads();
+    for (const device of devices) {
+      const outcome = await device.sync();
+      if (!outcome.ok) throw new Error(`Sync failed: ${outcome.problem}`);
+    }
+    if (uploads() === before) return;
+  }
+  throw new Error('The devices never came to rest.');
+}
