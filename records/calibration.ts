@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { correctionFrom, GOOD_SEC, QUARTZ_CALIBRATION_SEC } from '../timegrapher';
+import type { Take } from './takes';
+
+/** About 115 ppm. The cheapest crystals are made to 100. */
+export const MAX_CORRECTION_SEC_PER_DAY = 10;
+/** A sample clock is typically off by 1 to 3 s/day, so a looser measurement could add more error than it removes. */
+export const MAX_CALIBRATION_UNCERTAINTY_SEC_PER_DAY = 0.5;
+
+/** How long each kind of watch of known rate has to be heard. */
+export const REFERENCE_SEC = { bench: GOOD_SEC, quartz: QUARTZ_CALIBRATION_SEC };
+export type Reference = keyof typeof REFERENCE_SEC;
+
+export const calibrationShape = z.object({
+  /** What this device must add to read a perfect watch as 0. */
+  correctionSecPerDay: z.number(),
+  uncertaintySecPerDay: z.number(),
+  source: z.enum(['typed', 'bench', 'quartz']),
+  setAt: z.string(),
+});
+export type Calibration = z.infer<typeof calibrationShape>;
+
+export type CalibrationOutcome =
+  | { calibration: Calibration }
+  | { problem: 'tooShort' | 'tooUncertain' }
+  | { problem: 'tooLarge'; correctionSecPerDay: number };
+
+export const isClockError = (correctionSecPerDay: number): boolean =>
+  Math.abs(correctionSecPerDay) <= MAX_CORRECTION_SEC_PER_DAY;
+
+/** A take is never corrected, so the outcome replaces the old calibration and owes nothing to it. */
+export function calibrationFrom(
+  take: Take,
+  reference: Reference,
+  knownSecPerDay: number,
+): CalibrationOutcome {
+  const { rateSecPerDay, rateUncertaintySecPerDay: uncertaintySecPerDay } = take.measurement;
+  if (take.stableSec < REFERENCE_SEC[reference]) return { problem: 'tooShort' };
+  if (uncertaintySecPerDay > MAX_CALIBRATION_UNCERTAINTY_SEC_PER_DAY) return { problem: 'tooUncertain' };
+  const correctionSecPerDay = correctionFrom(rateSecPerDay, knownSecPerDay);
+  if (!isClockError(correctionSecPerDay)) return { problem: 'tooLarge', correctionSecPerDay };
+  return {
+    calibration: { correctionSecPerDay, uncertaintySecPerDay, source: reference, setAt: take.measuredAt },
+  };
+}
