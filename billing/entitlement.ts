@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS } from '../records/time';
-import { PAID_THEMES, priceShape, PRO_PLANS, PRODUCTS, SUBSCRIPTIONS } from './products';
+import { PAID_THEMES, priceShape, PRO_PLANS, PRODUCTS, SUBSCRIPTIONS, type ProPlanId } from './products';
 
 const subscriptionShape = z.object({
   plan: z.enum(SUBSCRIPTIONS),
@@ -74,4 +74,10 @@ export function msUntilTrialReminder({ subscription, asOf }: Entitlement): numbe
   if (subscription?.state !== 'trial' || !subscription.renewal) return null;
   const wait = subscription.endsAt - TRIAL_REMINDER_DAYS * DAY_MS - asOf;
   return wait > 0 ? wait : null;
+}
+
+/** The Pro plans worth offering, best value first. A subscription that has not ended is changed, not bought again. */
+export function plansOnOffer({ source, subscription }: Entitlement): ProPlanId[] {
+  if (source === 'lifetime') return [];
+  return subscription && subscription.state !== 'ended' ? ['lifetime'] : ['annual', 'monthly', 'lifetime'];
 }

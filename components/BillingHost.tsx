@@ -1,3 +1,16 @@
+import { useEffect } from 'react';
+import { chosenStore } from '../context/chosenStore';
+import { useTrialReminder } from '../context/trialReminder';
+import { useMembershipUpkeep } from '../context/useMembershipUpkeep';
+import { useFixedTheme } from '../context/useTheme';
+import { setColourScheme } from '../device/colourScheme';
+
+/** Mounted once, over the whole app. */
 export default function BillingHost() {
-  return null;
+  const { Sheet } = chosenStore;
+  const theme = useFixedTheme();
+  useMembershipUpkeep();
+  useTrialReminder();
+  useEffect(() => setColourScheme(theme && (theme.dark ? 'dark' : 'light')), [theme]);
+  return Sheet && <Sheet />;
 }

@@ -3,7 +3,7 @@ import { photoFiles } from '../device/photoFiles';
 import { openAppStore } from './appStore';
 import { reportFailure } from './dialogs';
 import { loadSettings } from './settings';
-import { startMembership } from './startMembership';
+import { startMembership } from './membership';
 import { startReminders } from './startReminders';
 import { startSync } from './startSync';
 import { queryClient } from './useRecords';

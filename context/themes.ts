@@ -1,5 +1,7 @@
+import type { PaidThemeId } from '../billing/products';
+
 /** The colours of one of the three stacked feature cards. */
-interface FeatureColours {
+export interface FeatureColours {
   fill: string;
   ink: string;
 }
@@ -24,7 +26,7 @@ export interface Theme {
   features: readonly [FeatureColours, FeatureColours, FeatureColours];
 }
 
-export const LIGHT: Theme = {
+const LIGHT: Theme = {
   dark: false,
   ground: '#FFFFFF',
   ink: '#000000',
@@ -45,7 +47,7 @@ export const LIGHT: Theme = {
   ],
 };
 
-export const DARK: Theme = {
+const DARK: Theme = {
   dark: true,
   ground: '#121212',
   ink: '#FFFFFF',
@@ -64,6 +66,67 @@ export const DARK: Theme = {
     { fill: '#4A4A4A', ink: '#FFFFFF' },
     { fill: '#262626', ink: '#FFFFFF' },
   ],
+};
+
+/** Green lume on a dial at night. */
+const LUME: Theme = {
+  ...DARK,
+  ground: '#07110D',
+  ink: '#E4FFEC',
+  muted: '#9CBFA9',
+  card: '#10201A',
+  hairline: '#A6F7BF33',
+  action: '#A6F7BF',
+  onAction: '#06210F',
+  features: [
+    { fill: '#A6F7BF', ink: '#06210F' },
+    { fill: '#24573C', ink: '#E4FFEC' },
+    { fill: '#162E23', ink: '#E4FFEC' },
+  ],
+};
+
+/** A copper-pink dial with dark numerals. */
+const SALMON: Theme = {
+  ...LIGHT,
+  ground: '#FBE4D8',
+  ink: '#2E140C',
+  muted: '#6B4234',
+  card: '#FFF2EA',
+  hairline: '#2E140C38',
+  action: '#5E2414',
+  onAction: '#FFF2EA',
+  warning: '#7A4800',
+  danger: '#A31A22',
+  features: [
+    { fill: '#5E2414', ink: '#FFF2EA' },
+    { fill: '#9E4A2F', ink: '#FFF7F2' },
+    { fill: '#F0B79D', ink: '#2E140C' },
+  ],
+};
+
+/** Heat-blued steel with gilt markers. */
+const BLUED: Theme = {
+  ...DARK,
+  ground: '#0A1633',
+  ink: '#F3F5FC',
+  muted: '#AAB8DB',
+  card: '#142449',
+  hairline: '#C9D6FF33',
+  action: '#EBCB8B',
+  onAction: '#1C1403',
+  features: [
+    { fill: '#EBCB8B', ink: '#1C1403' },
+    { fill: '#2B4A99', ink: '#F3F5FC' },
+    { fill: '#1A2D5A', ink: '#F3F5FC' },
+  ],
+};
+
+export const THEMES: Record<'light' | 'dark' | PaidThemeId, Theme> = {
+  light: LIGHT,
+  dark: DARK,
+  lume: LUME,
+  salmon: SALMON,
+  blued: BLUED,
 };
 
 export type Tone = 'ink' | 'muted' | 'good' | 'warning' | 'danger';

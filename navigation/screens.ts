@@ -5,9 +5,9 @@ import { membershipScreens } from './areas/membership';
 import { plainScreens } from './areas/plain';
 import { syncScreens } from './areas/sync';
 import { timegrapherScreens } from './areas/timegrapher';
-import type { Routes, Screens } from './routes';
+import type { Screens, TabRoutes } from './routes';
 
-export const screens: Screens<keyof Routes> = {
+export const screens: Screens<keyof TabRoutes> = {
   ...collectionScreens,
   ...timegrapherScreens,
   ...membershipScreens,

@@ -7,6 +7,7 @@ import { loadSettings, saveSetting } from '../context/settings';
 import { queryClient } from '../context/useRecords';
 import { saveWatch } from '../db/watches';
 import { navigationRef } from '../navigation/AppNavigator';
+import { resetMembership } from './membership';
 import { watchFields } from './store';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -20,6 +21,7 @@ beforeEach(async () => {
   });
   await loadSettings();
   await saveSetting(adConsentSetting, 'denied');
+  await resetMembership();
   queryClient.clear();
   useDialogs.setState({ queue: [] });
 });

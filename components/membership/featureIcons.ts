@@ -1,0 +1,14 @@
+import type { Feature } from '../../billing/gates';
+import type { IconName } from '../Icon';
+
+export const FEATURE_ICONS: Record<Feature, IconName> = {
+  reading: 'infinite',
+  coach: 'compass',
+  compare: 'git-compare',
+  reports: 'document-text',
+  wearAndService: 'construct',
+  positionRates: 'bar-chart',
+  referenceClock: 'time',
+  csvImport: 'download',
+  export: 'share',
+};

@@ -1,0 +1,23 @@
+import { Membership } from '../billing/membership';
+import { appStore } from './appStore';
+import { chosenStore } from './chosenStore';
+import { useEntitlement } from './entitlement';
+
+let opened: Membership | undefined;
+
+/** The owner's membership. It is open before the first screen is drawn. */
+export function membership(): Membership {
+  if (!opened) throw new Error('The membership is not open yet.');
+  return opened;
+}
+
+/** Starts from the cached entitlement, and waits for the store only if a renewal has fallen due. */
+export async function startMembership(): Promise<void> {
+  opened ??= await Membership.open({
+    billing: chosenStore.billing,
+    store: appStore(),
+    deviceNow: () => Date.now(),
+    onChange: useEntitlement.setState,
+  });
+  useEntitlement.setState(await opened.confirmed());
+}

@@ -1,0 +1,3 @@
+export function setColourScheme(scheme: 'light' | 'dark' | null): void {
+  document.documentElement.style.colorScheme = scheme ?? 'light dark';
+}
