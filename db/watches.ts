@@ -74,3 +74,12 @@ export async function deleteWatch(tx: Transaction, id: string): Promise<void> {
   );
   await tx.remove([id, ...owned.map((row) => row.id)]);
 }
+
+/** Saves the fields that differ from `opened`, so that a form does not undo what sync brought while it was open. */
+export async function editWatch(tx: Transaction, opened: Watch, fields: WatchFields): Promise<string> {
+  const changed = Object.entries(fields).filter(
+    ([name, value]) => value !== (opened[name as keyof WatchFields] ?? null),
+  );
+  const current = (await getRecord(tx, 'watch', opened.id)) ?? opened;
+  return tx.save('watch', { ...current, ...Object.fromEntries(changed) }, opened.id);
+}

@@ -33,7 +33,10 @@ export type FieldProblem =
   | 'liftAngleRange'
   | 'notAnAmount'
   | 'notACurrency'
-  | 'notADate';
+  | 'notADate'
+  | 'hourRange'
+  | 'minuteRange'
+  | 'offsetRange';
 
 const problem = (name: FieldProblem) => name;
 

@@ -1,5 +1,69 @@
-import Page from '../components/Page';
+import Button from '../components/Button';
+import FreeUses from '../components/FreeUses';
+import ListPage from '../components/ListPage';
+import Loaded from '../components/Loaded';
+import SessionSummary from '../components/readings/SessionSummary';
+import Row from '../components/Row';
+import Tip from '../components/Tip';
+import { appStore } from '../context/appStore';
+import { confirmDelete } from '../context/dialogs';
+import { useLocale } from '../context/locale';
+import { useRecords } from '../context/useRecords';
+import { deleteSession, listSessions } from '../db/sessions';
+import type { ScreenProps } from '../navigation/routes';
+import { rateBetween } from '../records/rates';
+import type { Session } from '../records/shapes';
+import { offsetText } from '../utils/wording';
 
-export default function SessionReadings() {
-  return <Page title="SessionReadings" />;
+export default function SessionReadings({ navigation, route }: ScreenProps<'SessionReadings'>) {
+  const { watchId, sessionId } = route.params;
+  const locale = useLocale();
+  const { t, format } = locale;
+  const query = useRecords(
+    ['session', sessionId],
+    async (db) => (await listSessions(db, watchId)).find(({ id }) => id === sessionId) ?? null,
+  );
+  const session = query.data;
+  const newestFirst = session?.readings.slice().reverse();
+
+  const remove = async (doomed: Session) => {
+    if (!(await confirmDelete(t('sessions.deleteTitle'), t('sessions.deleteMessage')))) return;
+    await appStore().write((tx) => deleteSession(tx, doomed));
+    navigation.goBack();
+  };
+
+  return (
+    <ListPage
+      title={t('sessions.readings')}
+      above={<Loaded query={query}>{(loaded) => <SessionSummary session={loaded} />}</Loaded>}
+      items={newestFirst}
+      renderItem={(reading, index) => {
+        const earlier = newestFirst?.[index + 1];
+        const rate = earlier ? rateBetween(earlier, reading) : null;
+        return (
+          <Row
+            title={offsetText(locale, reading.offsetSec)}
+            lines={[
+              format.dateTime(reading.takenAt),
+              rate !== null && t('sessions.sinceLast', { rate: format.rate(rate) }),
+              [
+                t(`positions.${reading.position}`),
+                t(reading.worn ? 'reading.worn' : 'reading.unworn'),
+                t(`timeSource.${reading.referenceSource}`),
+              ].join(' · '),
+              reading.note,
+            ]}
+            onPress={() => navigation.navigate('ReadingEdit', { readingId: reading.id })}
+          />
+        );
+      }}
+      below={
+        <>
+          <FreeUses feature="reading" />
+          <Tip>{t('caveats.manual')}</Tip>
+          {session && <Button kind="danger" label={t('sessions.delete')} onPress={() => remove(session)} />}
+        </>
+      }
+    />
+  );
 }

@@ -1,5 +1,101 @@
-import Page from '../components/Page';
+import { useState } from 'react';
+import { View } from 'react-native';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import ListPage from '../components/ListPage';
+import Loaded from '../components/Loaded';
+import { layout } from '../components/metrics';
+import Row from '../components/Row';
+import Tip from '../components/Tip';
+import { appStore } from '../context/appStore';
+import { confirm } from '../context/dialogs';
+import { useLocale } from '../context/locale';
+import { useGate } from '../context/useGate';
+import { useRecords } from '../context/useRecords';
+import { listSessions, startSession } from '../db/sessions';
+import type { ScreenProps } from '../navigation/routes';
+import { missingText } from '../utils/wording';
 
-export default function Sessions() {
-  return <Page title="Sessions" />;
+export default function Sessions({ navigation, route }: ScreenProps<'Sessions'>) {
+  const { watchId } = route.params;
+  const locale = useLocale();
+  const { t, format } = locale;
+  const gate = useGate();
+  const query = useRecords(['sessionsNewestFirst', watchId], async (db) =>
+    (await listSessions(db, watchId)).reverse(),
+  );
+  const sessions = query.data ?? [];
+  /** The sessions ticked so far, or null when the owner is not choosing. */
+  const [picked, setPicked] = useState<string[] | null>(null);
+  const nothingToReset = sessions[0]?.status !== 'active' || sessions[0].readings.length === 0;
+
+  const reset = async () => {
+    if (
+      !(await confirm({
+        title: t('sessions.resetTitle'),
+        message: t('sessions.resetMessage'),
+        action: t('sessions.resetConfirm'),
+      }))
+    )
+      return;
+    await appStore().write((tx) => startSession(tx, watchId, tx.sources.now()));
+  };
+
+  const pick = (ids: string[]) => {
+    const [later, earlier] = sessions.filter(({ id }) => ids.includes(id));
+    setPicked(earlier ? null : ids);
+    if (later && earlier)
+      navigation.navigate('SessionCompare', { watchId, sessionIds: [earlier.id, later.id] });
+  };
+
+  return (
+    <ListPage
+      title={t('watch.sessions')}
+      icon="list"
+      above={
+        <>
+          {picked ? (
+            <>
+              <AppText kind="strong" role="alert" centred>
+                {t('sessions.pickTwo')}
+              </AppText>
+              <Button kind="outline" label={t('common.cancel')} onPress={() => setPicked(null)} />
+            </>
+          ) : (
+            <View style={layout.wrap}>
+              <Button grow label={t('sessions.reset')} disabled={nothingToReset} onPress={reset} />
+              <Button
+                grow
+                kind="outline"
+                label={t('sessions.compare')}
+                disabled={sessions.length < 2}
+                onPress={() => gate('compare', () => setPicked([]))}
+              />
+            </View>
+          )}
+          <Loaded query={query} />
+        </>
+      }
+      items={query.data}
+      renderItem={({ id, startedAt, status, figures: { observed, readingCount } }) => (
+        <Row
+          title={observed.kind === 'rate' ? format.rate(observed.secPerDay) : t('observed.needsMore')}
+          lines={[
+            t('sessions.started', { date: format.date(startedAt) }),
+            `${t(`sessions.${status}`)} · ${t('observed.readings', { count: readingCount })}`,
+            status === 'active' && missingText(locale, observed),
+          ]}
+          checked={picked?.includes(id)}
+          onPress={() =>
+            picked
+              ? pick(picked.includes(id) ? [] : [...picked, id])
+              : navigation.navigate('SessionReadings', { watchId, sessionId: id })
+          }
+        />
+      )}
+      empty={<EmptyState icon="time-outline" title={t('sessions.empty')} message={t('sessions.emptyHelp')} />}
+      below={<Tip>{t('caveats.manual')}</Tip>}
+    />
+  );
 }

@@ -1,5 +1,114 @@
+import AdSlot from '../components/AdSlot';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import PhotoStrip from '../components/collection/PhotoStrip';
+import Details from '../components/Details';
+import IconButton from '../components/IconButton';
+import LatestResult from '../components/LatestResult';
+import Loaded from '../components/Loaded';
 import Page from '../components/Page';
+import SessionSummary from '../components/readings/SessionSummary';
+import Row from '../components/Row';
+import Section from '../components/Section';
+import Tip from '../components/Tip';
+import { useLocale } from '../context/locale';
+import { useGate } from '../context/useGate';
+import { useMinute } from '../context/useMinute';
+import { useRecords } from '../context/useRecords';
+import { useWatch } from '../context/useWatch';
+import { getCurrentSession } from '../db/sessions';
+import type { ScreenProps } from '../navigation/routes';
+import { sessionFigures } from '../records/rates';
+import { lastMeasuredText } from '../utils/wording';
 
-export default function WatchDetail() {
-  return <Page title="WatchDetail" />;
+const NO_SESSION = { status: 'active' as const, readings: [], figures: sessionFigures([]) };
+
+const LINKS = [
+  { route: 'Sessions', label: 'sessions', icon: 'list', feature: null },
+  { route: 'WearAndService', label: 'wearAndService', icon: 'calendar-outline', feature: 'wearAndService' },
+  { route: 'PositionRates', label: 'positionRates', icon: 'bar-chart-outline', feature: 'positionRates' },
+  { route: 'Coach', label: 'coach', icon: 'school-outline', feature: 'coach' },
+] as const;
+
+export default function WatchDetail({ navigation, route }: ScreenProps<'WatchDetail'>) {
+  const { watchId } = route.params;
+  const locale = useLocale();
+  const { t, format } = locale;
+  const gate = useGate();
+  const now = useMinute();
+  const query = useWatch(watchId);
+  const session = useRecords(
+    ['drift', watchId],
+    async (db) => (await getCurrentSession(db, watchId)) ?? NO_SESSION,
+  );
+
+  return (
+    <Page
+      title={query.data?.name ?? t('watch.title')}
+      corner={
+        query.data && (
+          <IconButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('WatchEdit', { watchId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(watch) => (
+          <>
+            <AppText tone="muted" centred>
+              {lastMeasuredText(locale, watch.lastMeasuredAt, now)}
+            </AppText>
+            <PhotoStrip watchId={watchId} />
+            <Button
+              icon="pulse"
+              label={t('tabs.timegrapher')}
+              onPress={() => navigation.navigate('Timegrapher', { watchId })}
+            />
+            <Button
+              kind="outline"
+              icon="time-outline"
+              label={t('watch.addReading')}
+              onPress={() => gate('reading', () => navigation.navigate('ManualReading', { watchId }))}
+            />
+            <LatestResult watchId={watchId} />
+            <Section title={t('drift.title')}>
+              <Loaded query={session}>{(current) => <SessionSummary session={current} />}</Loaded>
+              <Tip>{t('caveats.manual')}</Tip>
+            </Section>
+            {LINKS.map(({ route: name, label, icon, feature }) => {
+              const open = () => navigation.navigate(name, { watchId });
+              return (
+                <Row
+                  key={name}
+                  icon={icon}
+                  title={t(`watch.${label}`)}
+                  onPress={() => (feature ? gate(feature, open) : open())}
+                />
+              );
+            })}
+            <Section title={t('watch.details')}>
+              <Details
+                entries={[
+                  [t('fields.brand'), watch.brand],
+                  [t('fields.model'), watch.model],
+                  [t('fields.reference'), watch.reference],
+                  [t('fields.serial'), watch.serial],
+                  [t('fields.movement'), watch.movement],
+                  [t('fields.beatRateBph'), t('units.bph', { value: watch.beatRateBph })],
+                  [t('fields.liftAngleDeg'), t('units.degrees', { value: format.entry(watch.liftAngleDeg) })],
+                  [t('fields.purchaseDate'), watch.purchaseDate && format.day(watch.purchaseDate)],
+                  [t('fields.price'), watch.price && format.money(watch.price, watch.currency)],
+                  [t('fields.notes'), watch.notes],
+                ]}
+              />
+            </Section>
+            <AdSlot />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
 }

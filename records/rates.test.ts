@@ -1,0 +1,38 @@
+import { observedRate, rateBetween } from './rates';
+import { joinSessions } from './sessions';
+import { HOUR_MS, toInstant } from './time';
+
+const at = (hours, offsetSec) => ({ takenAt: toInstant(Date.UTC(2026, 2, 1) + hours * HOUR_MS), offsetSec });
+
+test('the observed rate is the least-squares slope, not the slope between the ends', () => {
+  expect(observedRate([at(0, 0), at(24, 5), at(48, 4), at(96, 12)])).toEqual({
+    kind: 'rate',
+    secPerDay: expect.closeTo(24.25 / 8.75, 10),
+  });
+});
+
+test('it says what is missing under 2 readings or 12 hours', () => {
+  expect(observedRate([])).toEqual({ kind: 'needsReadings', missing: 2 });
+  expect(observedRate([at(0, 0)])).toEqual({ kind: 'needsReadings', missing: 1 });
+  expect(observedRate([at(0, 0), at(0, 1)])).toEqual({ kind: 'needsTime', missingHours: 12 });
+  expect(observedRate([at(0, 0), at(11.99, 1)])).toEqual({ kind: 'needsTime', missingHours: 1 });
+  expect(observedRate([at(0, 0), at(12, 1)])).toEqual({ kind: 'rate', secPerDay: 2 });
+});
+
+test('consecutive readings have a rate unless they are minutes apart', () => {
+  expect(rateBetween(at(0, 1), at(6, 2))).toBe(4);
+  expect(rateBetween(at(0, 1), at(0.1, 2))).toBeNull();
+});
+
+test('of two sessions started apart, only the newer is active, and their readings stay apart', () => {
+  const sessions = ['a', 'b'].map((id, hour) => ({ id, status: 'active', startedAt: at(hour, 0).takenAt }));
+  const readings = [
+    { ...at(0, 0), sessionId: 'a' },
+    { ...at(1, 50), sessionId: 'b' },
+    { ...at(24, 3), sessionId: 'a' },
+  ];
+  expect(joinSessions(sessions, readings).map(({ status, figures }) => [status, figures.observed])).toEqual([
+    ['closed', { kind: 'rate', secPerDay: 3 }],
+    ['active', { kind: 'needsReadings', missing: 1 }],
+  ]);
+});
