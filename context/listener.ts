@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { microphonePermission, openMicrophone } from '../device/microphone';
 import type { MicrophonePermission, MicrophoneProblem } from '../device/microphoneTypes';
-import type { Take } from '../records/takes';
+import { isSettled, type Take } from '../records/takes';
 import { toInstant } from '../records/time';
 import {
   createTimegrapher,
@@ -38,6 +38,8 @@ export interface RunOptions extends Omit<TimegrapherOptions, 'sampleRate'> {
 export interface Listening {
   permission: MicrophonePermission | null;
   listening: boolean;
+  /** What the run was told of the watch. */
+  options: RunOptions | null;
   reading: Reading | null;
   shapes: BeatShapes | null;
   /** The run's latest settled reading. It outlasts a restart until the new reading settles. */
@@ -73,9 +75,7 @@ interface Run {
   heardWatch: boolean;
 }
 
-const NOTHING_HEARD = { reading: null, shapes: null, take: null, ended: null };
-
-export const isSettled = ({ stage }: Reading): boolean => stage === 'settled' || stage === 'good';
+const NOTHING_HEARD = { options: null, reading: null, shapes: null, take: null, ended: null };
 
 function takeOf({ id, options }: Run, reading: Reading, before: Take | null): Take | null {
   const { measurement, quality, stableSec, live } = reading;
@@ -164,7 +164,7 @@ export function createListener(): Listener {
       heardWatch: false,
     };
     running = run;
-    state.setState({ permission: 'granted', listening: true });
+    state.setState({ permission: 'granted', listening: true, options });
   }
 
   const checkPermission = async () => state.setState({ permission: await microphonePermission() });

@@ -1,5 +1,5 @@
 import { adviceFor, type Advice } from '../records/coach';
-import type { CoachRun, TimegrapherResult } from '../records/shapes';
+import { LIFT_ANGLE, type CoachRun, type TimegrapherResult } from '../records/shapes';
 import { toSittings, type Sitting } from '../records/sittings';
 import type { ResultFields } from '../records/takes';
 import { toInstant } from '../records/time';
@@ -53,4 +53,13 @@ export async function completeCoachRun(
   await tx.save('coachRun', { ...run, completedAt, adviceSign: advice.sign });
   await tx.save('coachUse', { completedAt });
   return advice;
+}
+
+/** What the timegrapher is told of a watch. With none, it finds the beat rate unaided and assumes the usual lift angle. */
+export async function getEscapement(
+  reader: Reader,
+  watchId: string | null,
+): Promise<{ beatRateBph?: number; liftAngleDeg: number }> {
+  const watch = watchId === null ? null : await getRecord(reader, 'watch', watchId);
+  return { beatRateBph: watch?.beatRateBph, liftAngleDeg: watch?.liftAngleDeg ?? LIFT_ANGLE.usual };
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { correctionFrom, GOOD_SEC, QUARTZ_CALIBRATION_SEC } from '../timegrapher';
 import type { Take } from './takes';
+import { toInstant } from './time';
 
 /** About 115 ppm. The cheapest crystals are made to 100. */
-export const MAX_CORRECTION_SEC_PER_DAY = 10;
+const MAX_CORRECTION_SEC_PER_DAY = 10;
 /** A sample clock is typically off by 1 to 3 s/day, so a looser measurement could add more error than it removes. */
 export const MAX_CALIBRATION_UNCERTAINTY_SEC_PER_DAY = 0.5;
 
@@ -25,8 +26,14 @@ export type CalibrationOutcome =
   | { problem: 'tooShort' | 'tooUncertain' }
   | { problem: 'tooLarge'; correctionSecPerDay: number };
 
-export const isClockError = (correctionSecPerDay: number): boolean =>
+const isClockError = (correctionSecPerDay: number): boolean =>
   Math.abs(correctionSecPerDay) <= MAX_CORRECTION_SEC_PER_DAY;
+
+/** Null for a correction too large to be a clock error. */
+export function typedCalibration(correctionSecPerDay: number, nowMs: number): Calibration | null {
+  if (!isClockError(correctionSecPerDay)) return null;
+  return { correctionSecPerDay, uncertaintySecPerDay: 0, source: 'typed', setAt: toInstant(nowMs) };
+}
 
 /** A take is never corrected, so the outcome replaces the old calibration and owes nothing to it. */
 export function calibrationFrom(

@@ -1,4 +1,4 @@
-import { correctRate, isUnreliable, type Figure, type Measurement } from '../timegrapher';
+import { correctRate, isUnreliable, type Figure, type Measurement, type Reading } from '../timegrapher';
 import type { Calibration } from './calibration';
 import type { Data, Position, Watch } from './shapes';
 
@@ -13,6 +13,8 @@ export interface Take {
   quality: 'good' | 'weak';
   stableSec: number;
 }
+
+export const isSettled = ({ stage }: Reading): boolean => stage === 'settled' || stage === 'good';
 
 /** Beyond a full turn the roller strikes the back of the fork. */
 const MAX_AMPLITUDE_DEG = 360;

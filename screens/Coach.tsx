@@ -1,5 +1,42 @@
-import Page from '../components/Page';
+import { useState } from 'react';
+import CoachAdvice from '../components/coach/CoachAdvice';
+import CoachIntro from '../components/coach/CoachIntro';
+import CoachStep from '../components/coach/CoachStep';
+import { appStore } from '../context/appStore';
+import { useGate } from '../context/useGate';
+import { completeCoachRun } from '../db/timegrapher';
+import type { ScreenProps } from '../navigation/routes';
+import { COACH_POSITIONS, type Advice } from '../records/coach';
+import type { CoachRun } from '../records/shapes';
+import { toInstant } from '../records/time';
 
-export default function Coach() {
-  return <Page title="Coach" />;
+interface Run extends Pick<CoachRun, 'startedAt' | 'steps'> {
+  advice?: Advice;
+}
+
+export default function Coach({ route }: ScreenProps<'Coach'>) {
+  const { watchId } = route.params;
+  const gate = useGate();
+  const [run, setRun] = useState<Run | null>(null);
+  const begin = () => setRun({ startedAt: toInstant(appStore().sources.now()), steps: [] });
+
+  if (!run) return <CoachIntro onBegin={() => gate('coach', begin)} />;
+  if (run.advice)
+    return (
+      <CoachAdvice advice={run.advice} steps={run.steps} onAgain={() => gate('coach', () => setRun(null))} />
+    );
+
+  const { startedAt } = run;
+  const position = COACH_POSITIONS[run.steps.length] ?? COACH_POSITIONS[0];
+  const addStep = async (rateSecPerDay: number) => {
+    const steps = [...run.steps, { position, rateSecPerDay }];
+    if (steps.length < COACH_POSITIONS.length) return setRun({ startedAt, steps });
+    // The advice is shown only once the run is counted.
+    await gate('coach', async () => {
+      const advice = await appStore().write((tx) => completeCoachRun(tx, { watchId, startedAt, steps }));
+      if (advice) setRun({ startedAt, steps, advice });
+    });
+  };
+
+  return <CoachStep key={position} watchId={watchId} position={position} onMeasured={addStep} />;
 }

@@ -1,3 +1,12 @@
+import { useLocale } from '../../context/locale';
+import Section from '../Section';
+import CalibrationRow from '../timegrapher/CalibrationRow';
+
 export default function CalibrationSection() {
-  return null;
+  const { t } = useLocale();
+  return (
+    <Section title={t('tabs.timegrapher')}>
+      <CalibrationRow />
+    </Section>
+  );
 }

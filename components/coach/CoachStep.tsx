@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { appStore } from '../../context/appStore';
+import { calibrationSetting } from '../../context/calibration';
+import { useLocale } from '../../context/locale';
+import { useSetting } from '../../context/settings';
+import { useListener } from '../../context/useListener';
+import { useTakeGuard } from '../../context/useTakeGuard';
+import { getEscapement } from '../../db/timegrapher';
+import { COACH_POSITIONS } from '../../records/coach';
+import { corrected } from '../../records/takes';
+import { GOOD_SEC } from '../../timegrapher';
+import AppText from '../AppText';
+import Page from '../Page';
+import Instrument from '../timegrapher/Instrument';
+import ListenControls, { type Action } from '../timegrapher/ListenControls';
+import PlacementTips from '../timegrapher/PlacementTips';
+
+interface Props {
+  watchId: string;
+  position: (typeof COACH_POSITIONS)[number];
+  onMeasured(rateSecPerDay: number): unknown;
+}
+
+/** One position's measurement, which stops by itself once it is good. */
+export default function CoachStep({ watchId, position, onMeasured }: Props) {
+  const { t } = useLocale();
+  const calibration = useSetting(calibrationSetting);
+  const listener = useListener();
+  const step = COACH_POSITIONS.indexOf(position) + 1;
+  const hasTake = useStore(listener.state, ({ take }) => take !== null);
+  const take = useStore(listener.state, (state) => (state.listening ? null : state.take));
+  const measurement = take && corrected(take.measurement, calibration);
+  useTakeGuard(hasTake || step > 1);
+
+  const start = async () => {
+    const escapement = await appStore().read((reader) => getEscapement(reader, watchId));
+    await listener.start({ ...escapement, stopAfterSec: GOOD_SEC });
+  };
+
+  const next: Action | null =
+    measurement && !measurement.unreliable
+      ? {
+          label: t(step < COACH_POSITIONS.length ? 'coach.continue' : 'coach.finish'),
+          icon: 'arrow-forward',
+          onPress: () => onMeasured(measurement.rateSecPerDay),
+        }
+      : null;
+
+  return (
+    <Page
+      title={t('coach.title')}
+      icon="school"
+      footer={<ListenControls listener={listener} onStart={start} next={next} />}
+    >
+      <View>
+        <AppText kind="heading" role="heading" centred>
+          {t('coach.step', { step, steps: COACH_POSITIONS.length, position: t(`positions.${position}`) })}
+        </AppText>
+        <AppText kind="small" centred>
+          {t(`coach.${position}`)}
+        </AppText>
+      </View>
+      <Instrument
+        listener={listener}
+        calibration={calibration}
+        message={measurement?.unreliable ? t('coach.unreliable') : undefined}
+        onStart={start}
+      />
+      <PlacementTips />
+    </Page>
+  );
+}

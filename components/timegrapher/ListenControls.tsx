@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Listener } from '../../context/listener';
+import { useLocale } from '../../context/locale';
+import Button from '../Button';
+import type { IconName } from '../Icon';
+import IconButton from '../IconButton';
+import { layout } from '../metrics';
+import OpenSettingsButton from '../OpenSettingsButton';
+import type { Handler } from '../Tappable';
+
+export interface Action {
+  label: string;
+  icon: IconName;
+  onPress: Handler;
+}
+
+/** One pill: Start, then Stop, then `next` once there is a result to do it with. */
+export default function ListenControls({
+  listener,
+  onStart,
+  next,
+}: {
+  listener: Listener;
+  onStart: Handler;
+  next: Action | null;
+}) {
+  const { t } = useLocale();
+  const listening = useStore(listener.state, (state) => state.listening);
+  const denied = useStore(listener.state, (state) => state.permission === 'denied');
+  if (denied && !next) return <OpenSettingsButton />;
+
+  const start: Action = { label: t('timegrapher.start'), icon: 'play', onPress: onStart };
+  const stop: Action = { label: t('timegrapher.stop'), icon: 'stop', onPress: () => listener.stop() };
+  const again: Action = { label: t('timegrapher.again'), icon: 'refresh', onPress: onStart };
+  const [main, beside] = listening ? [stop, next] : next ? [next, again] : [start, null];
+  return (
+    <View style={layout.row}>
+      <Button {...main} style={layout.fill} />
+      {beside && <IconButton key={beside.icon} filled {...beside} />}
+    </View>
+  );
+}

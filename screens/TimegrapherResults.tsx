@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import AppText from '../components/AppText';
+import EmptyState from '../components/EmptyState';
+import ListPage from '../components/ListPage';
+import Loaded from '../components/Loaded';
+import { layout } from '../components/metrics';
+import ResultRow from '../components/timegrapher/ResultRow';
+import SittingFigures from '../components/timegrapher/SittingFigures';
+import Tip from '../components/Tip';
+import { useLocale } from '../context/locale';
+import { useRecords } from '../context/useRecords';
+import { listSittings } from '../db/timegrapher';
+import type { ScreenProps } from '../navigation/routes';
+
+export default function TimegrapherResults({ route }: ScreenProps<'TimegrapherResults'>) {
+  const { t, format } = useLocale();
+  const { watchId } = route.params;
+  const query = useRecords(['sittings', watchId], (reader) => listSittings(reader, watchId));
+  const rows = query.data?.flatMap((sitting) =>
+    sitting.map((result) => ({ id: result.id, result, sitting })),
+  );
+
+  return (
+    <ListPage
+      title={t('results.title')}
+      above={<Loaded query={query} />}
+      items={rows}
+      renderItem={({ result, sitting }) => (
+        <View style={layout.stack}>
+          {result === sitting[0] && (
+            <>
+              <AppText kind="section" role="heading" centred>
+                {format.dateTime(result.measuredAt)}
+              </AppText>
+              <SittingFigures sitting={sitting} />
+            </>
+          )}
+          <ResultRow result={result} />
+        </View>
+      )}
+      empty={<EmptyState icon="pulse" title={t('results.empty')} message={t('results.emptyHint')} />}
+      below={<Tip>{`${t('results.tip')} ${t('caveats.acoustic')}`}</Tip>}
+    />
+  );
+}
