@@ -55,3 +55,10 @@ export function listWatchLabels(reader: Reader): Promise<WatchLabel[]> {
      WHERE readable = 1 AND type = 'watch' AND watchId IS NULL ORDER BY sortKey, id`,
   );
 }
+
+/** How many of these watches still exist; with null, how many there are. */
+export function countWatches(reader: Reader, ids: readonly string[] | null): Promise<number> {
+  const watches = `SELECT count(*) AS n FROM records WHERE readable = 1 AND type = 'watch' AND watchId IS NULL`;
+  if (ids === null) return count(reader, watches);
+  return count(reader, `${watches} AND id IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)]);
+}

@@ -1,5 +1,10 @@
-import Page from '../components/Page';
+import ReportForm from '../components/documents/ReportForm';
+import ProGate from '../components/ProGate';
 
 export default function Reports() {
-  return <Page title="Reports" />;
+  return (
+    <ProGate feature="reports">
+      <ReportForm />
+    </ProGate>
+  );
 }

@@ -1,3 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useLocale } from '../../context/locale';
+import { useGate } from '../../context/useGate';
+import Button from '../Button';
+import { layout } from '../metrics';
+import Section from '../Section';
+
 export default function SpreadsheetsSection() {
-  return null;
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const gate = useGate();
+  return (
+    <Section title={t('export.section')}>
+      <View style={layout.wrap}>
+        <Button
+          grow
+          kind="outline"
+          icon="share-outline"
+          label={t('export.title')}
+          onPress={() => gate('export', () => navigation.navigate('Export'))}
+        />
+        <Button
+          grow
+          kind="outline"
+          icon="download-outline"
+          label={t('csvImport.title')}
+          onPress={() => gate('csvImport', () => navigation.navigate('CsvImport'))}
+        />
+      </View>
+    </Section>
+  );
 }

@@ -1,9 +1,7 @@
 import { fields } from '../../records/shapes';
 import { foldText } from '../../utils/foldText';
 import { fromSerialDay } from '../serialDays';
-
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+import type { DateOrder } from './conventions';
 
 /** The day that a cell means under each order. Both are the same when the order doesn't matter. */
 export type DateReadings = Partial<Record<DateOrder, string>>;

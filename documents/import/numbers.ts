@@ -1,7 +1,5 @@
 import { parseDecimal, parseWholeNumber, type DecimalEntry } from '../../records/numberEntry';
-
-export const DECIMAL_MARKS = ['point', 'comma'] as const;
-export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+import { DECIMAL_MARKS, type DecimalMark } from './conventions';
 
 const MARKS = { point: '.', comma: ',' };
 const EXPONENT = /^\d+([.,]\d+)?e[+-]?0?\d$/i;

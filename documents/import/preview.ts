@@ -2,6 +2,7 @@ import type { WatchLabel } from '../../db/histories';
 import { foldText } from '../../utils/foldText';
 import { inSlices, type OnProgress } from '../progress';
 import { hasColumn, type Cells, type Column } from './columns';
+import type { Conventions } from './conventions';
 import { dateOrderShownBy, readDate } from './dates';
 import { decimalMarkShownBy, splitUnit } from './numbers';
 import type { Row, Table } from './table';
@@ -10,14 +11,14 @@ import {
   plainValue,
   readWatch,
   type CellCause,
-  type Conventions,
+  type Field,
   type ImportedWatch,
   type RowContext,
 } from './watchRow';
 
 /** Why a row is skipped. A row has one for each faulty cell. */
 export type RowError = { line: number } & (
-  | { cause: CellCause; column: Column; value: string }
+  | { cause: CellCause; column: Field; value: string }
   | { cause: 'brokenQuotes'; lastLine: number }
   | { cause: 'tooManyCells' | 'totalRow' | 'alreadyImported' }
 );

@@ -1,31 +1,18 @@
 import { westernDigits, type DecimalEntry } from '../../records/numberEntry';
 import { BEAT_RATE, LIFT_ANGLE, shapes, type Data, type FieldProblem } from '../../records/shapes';
-import type { Cells, Column } from './columns';
-import { readDate, type DateOrder } from './dates';
-import {
-  lacksThousandths,
-  readAmount,
-  readAngle,
-  readBeatRate,
-  readCurrency,
-  splitUnit,
-  type DecimalMark,
-} from './numbers';
+import type { Cells } from './columns';
+import type { Conventions } from './conventions';
+import { readDate } from './dates';
+import { lacksThousandths, readAmount, readAngle, readBeatRate, readCurrency, splitUnit } from './numbers';
 
 const importedWatch = shapes.watch.omit({ createdAt: true });
 export type ImportedWatch = Omit<Data<'watch'>, 'createdAt'> & { createdAt?: string };
 
+export type Field = keyof Omit<Data<'watch'>, 'createdAt'>;
 export type CellCause = FieldProblem | 'needsName' | 'ambiguousDate' | 'twoCurrencies';
 export interface CellFault {
-  column: Column;
+  column: Field;
   cause: CellCause;
-}
-
-/** How the file is written, as far as the file or the owner has told. */
-export interface Conventions {
-  buildNames?: boolean;
-  dateOrder?: DateOrder;
-  decimalMark?: DecimalMark;
 }
 
 export interface RowContext extends Conventions {
@@ -57,7 +44,7 @@ function readName(cells: Cells, { hasNames, buildNames }: RowContext): Outcome<s
 
 function readNumber(
   cells: Cells,
-  column: Column,
+  column: Field,
   read: (cell: string) => DecimalEntry,
   usual: number,
 ): Outcome<number> {
@@ -118,7 +105,7 @@ export function readWatch(
     faults.push(outcome);
     return standIn;
   };
-  const number = (column: Column, read: (cell: string) => DecimalEntry, usual: number) =>
+  const number = (column: Field, read: (cell: string) => DecimalEntry, usual: number) =>
     take(readNumber(cells, column, read, usual), usual);
 
   const { sharedSign, ...money } = take(readMoney(cells, context), {
@@ -140,7 +127,7 @@ export function readWatch(
     notes: cells.notes ?? null,
   });
   for (const { path, message } of parsed.error?.issues ?? []) {
-    const column = path[0] as Column;
+    const column = path[0] as Field;
     if (!faults.some((fault) => fault.column === column))
       faults.push({ column, cause: message as FieldProblem });
   }

@@ -1,1 +1,1 @@
-export {};
+export { View as WebView } from 'react-native';

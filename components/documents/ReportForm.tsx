@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { appStore } from '../../context/appStore';
+import { tell } from '../../context/dialogs';
+import { useLocale } from '../../context/locale';
+import { useReportWatches } from '../../context/reportWatches';
+import { useGate } from '../../context/useGate';
+import { useProgress } from '../../context/useProgress';
+import { useRecords } from '../../context/useRecords';
+import { ALL_DAYS, countWatches, listWatchLabels } from '../../db/histories';
+import { readPrintPhoto } from '../../device/printingPhoto';
+import { buildReport } from '../../documents/print/report';
+import {
+  PRIVATE_FIELDS,
+  REPORT_LIMITS,
+  REPORT_SECTIONS,
+  type PrivateField,
+} from '../../documents/print/reportData';
+import { toggled } from '../../utils/toggled';
+import Button from '../Button';
+import Card from '../Card';
+import Choices from '../Choices';
+import DayField from '../DayField';
+import EmptyState from '../EmptyState';
+import Loaded from '../Loaded';
+import Page from '../Page';
+import ProgressBar from '../ProgressBar';
+import Row from '../Row';
+import Section from '../Section';
+import SwitchRow from '../SwitchRow';
+import Tip from '../Tip';
+
+export default function ReportForm() {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useNavigation();
+  const gate = useGate();
+  const [progress, run] = useProgress();
+  const ids = useReportWatches((choice) => choice.ids);
+  const [sections, setSections] = useState([...REPORT_SECTIONS]);
+  const [range, setRange] = useState(ALL_DAYS);
+  const [included, setIncluded] = useState<PrivateField[]>([]);
+  const chosen = useRecords(['reportWatchCount', ids], (reader) => countWatches(reader, ids), {
+    keepPrevious: true,
+  });
+  const backwards = range.from !== null && range.to !== null && range.from > range.to;
+
+  async function preview() {
+    const store = appStore();
+    const watchIds = (await store.read(listWatchLabels))
+      .map(({ id }) => id)
+      .filter((id) => ids?.includes(id) ?? true);
+    const outcome = await run((onProgress) =>
+      buildReport(
+        { watchIds, sections, range, included },
+        { store, locale, readPhoto: readPrintPhoto, onProgress },
+      ),
+    );
+    if ('document' in outcome) return navigation.navigate('PdfPreview', { ...outcome, feature: 'reports' });
+    const { of, count } = outcome.tooLarge;
+    await tell(
+      t('reports.tooLarge.title'),
+      t(`reports.tooLarge.${of}`, { size: count, limit: REPORT_LIMITS[of] }),
+    );
+  }
+
+  const frame = { title: t('tabs.reports'), icon: 'document-text' } as const;
+  if (ids === null && chosen.data === 0) {
+    return (
+      <Page {...frame}>
+        <EmptyState
+          icon="watch-outline"
+          title={t('reports.empty.title')}
+          message={t('reports.empty.message')}
+        />
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      {...frame}
+      footer={
+        <>
+          {progress !== null && <ProgressBar label={t('reports.building')} fraction={progress} />}
+          <Button
+            label={t('pdf.preview')}
+            icon="eye"
+            disabled={backwards || !chosen.data}
+            onPress={() => gate('reports', preview)}
+          />
+        </>
+      }
+    >
+      <Loaded query={chosen}>
+        {(count) => (
+          <Row
+            icon="watch-outline"
+            title={t(ids === null ? 'reports.allWatches' : 'reports.someWatches')}
+            lines={[t('reports.watchCount', { count })]}
+            onPress={() => navigation.navigate('ReportWatches')}
+          />
+        )}
+      </Loaded>
+      <Choices
+        label={t('reports.history')}
+        options={REPORT_SECTIONS.map((value) => ({ value, label: t(`reports.sections.${value}`) }))}
+        value={sections}
+        onChoose={(section) => setSections(toggled(sections, section))}
+      />
+      <Card>
+        <DayField
+          optional
+          label={t('reports.from')}
+          value={range.from ?? ''}
+          onChange={(day) => setRange({ ...range, from: day || null })}
+        />
+        <DayField
+          optional
+          label={t('reports.to')}
+          hint={t('reports.rangeHint')}
+          error={backwards ? t('reports.backwards') : undefined}
+          value={range.to ?? ''}
+          onChange={(day) => setRange({ ...range, to: day || null })}
+        />
+      </Card>
+      <Section title={t('reports.private')}>
+        {PRIVATE_FIELDS.map((field) => (
+          <SwitchRow
+            key={field}
+            label={t(`reports.include.${field}`)}
+            value={included.includes(field)}
+            onChange={() => setIncluded(toggled(included, field))}
+          />
+        ))}
+      </Section>
+      <Tip>{t('report.caveat')}</Tip>
+    </Page>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Locale } from '../../utils/formats';
+import { markup, type Content, type Html } from './html';
+
+/** A complete page of HTML that loads nothing from anywhere. The preview and the PDF are both made from it. */
+export interface PrintDocument {
+  /** Without its extension. It never holds the owner's text. */
+  name: string;
+  html: string;
+}
+
+/** In points. iOS takes the margin as an option, and the others take it from the style sheet. */
+export const PAGE = { width: 595, height: 842, margin: 45 };
+
+const STYLE = markup`
+  @page {
+    margin: ${PAGE.margin}pt;
+    @bottom-center { content: counter(page) ' / ' counter(pages); direction: ltr; font: 8pt sans-serif; color: #555; }
+  }
+  html { background: #fff; color: #000; -webkit-text-size-adjust: none; }
+  body { margin: 0; font: 9.5pt/1.4 -apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-serif; }
+  @media screen { body { margin: 14px; font-size: 12px; } }
+  h1, h2, h3, h4 { margin: 1.2em 0 0.4em; line-height: 1.2; break-after: avoid; }
+  h1 { margin-top: 0; font-size: 2.4em; font-weight: 900; }
+  h2 { margin-top: 1.6em; padding-top: 0.5em; border-top: 2px solid; font-size: 1.7em; font-weight: 800; }
+  h3 { font-size: 1.25em; }
+  h4 { font-size: 1em; }
+  p { margin: 0.4em 0; }
+  bdi { overflow-wrap: anywhere; }
+  table { width: 100%; margin: 0.4em 0; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+  th, td { padding: 0.3em 0; padding-inline-end: 0.7em; text-align: start; vertical-align: top; }
+  thead th { border-bottom: 1px solid; vertical-align: bottom; }
+  thead, svg { break-after: avoid; }
+  tbody { border-bottom: 1px solid #ccc; }
+  tbody, dl div, svg, img, footer { break-inside: avoid; }
+  dl { margin: 0.4em 0; }
+  dl div { display: flex; gap: 1em; }
+  dt { flex: 0 0 9em; }
+  dd { margin: 0; min-width: 0; }
+  dt, footer, .aside { color: #555; }
+  .note { white-space: pre-line; }
+  td.note { padding-top: 0; font-style: italic; }
+  img { max-width: 48%; max-height: 13em; margin: 0.4em 0; margin-inline-end: 0.6em; }
+  svg { display: block; width: 100%; height: 7em; direction: ltr; overflow: visible; font-size: 0.85em; }
+  footer { margin-top: 2.5em; padding-top: 0.5em; border-top: 1px solid; font-size: 0.9em; }
+`;
+
+interface Parts {
+  title: string;
+  subtitle: string;
+  body: Content;
+  caveats: string[];
+}
+
+export function page({ language, rtl }: Locale, { title, subtitle, body, caveats }: Parts): string {
+  return markup`<!DOCTYPE html>
+<html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title}</title>
+<style>${STYLE}</style>
+</head>
+<body>
+<main><h1>${title}</h1><p class="aside">${subtitle}</p>${body}</main>
+<footer>${caveats.map((caveat) => markup`<p>${caveat}</p>`)}</footer>
+</body>
+</html>`.markup;
+}
+
+/** The owner's text, which runs in its own direction whatever the document's is. */
+export const typed = (text: string | null | undefined): Html | null =>
+  text ? markup`<bdi>${text}</bdi>` : null;
+
+export const aside = (text: string): Html => markup`<p class="aside">${text}</p>`;
+
+export interface TableRow {
+  cells: Content[];
+  /** Takes a line of its own, on the same page as its row. */
+  note?: string | null;
+}
+
+export function table(headings: string[], rows: TableRow[]): Html {
+  const body = rows.map(
+    ({ cells, note }) =>
+      markup`<tbody><tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>${
+        note && markup`<tr><td class="note" colspan="${headings.length}">${typed(note)}</td></tr>`
+      }</tbody>`,
+  );
+  return markup`<table><thead><tr>${headings.map((text) => markup`<th>${text}</th>`)}</tr></thead>${body}</table>`;
+}
