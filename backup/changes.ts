@@ -1,11 +1,12 @@
-import { isReadable, type RecordType, type RecordVersion } from '../records/shapes';
-import { compareVersions } from '../sync/protocol';
+import { isReadable, RECORD_TYPES, type RecordType, type RecordVersion } from '../records/shapes';
+import { sameContent } from '../sync/versions';
 
 export const EFFECTS = ['add', 'change', 'remove'] as const;
 export type Effect = (typeof EFFECTS)[number];
 
 /** What the owner knows a record as. `unknown` is a record that this version of the app can't show. */
-export type Kind = Exclude<RecordType, 'coachUse'> | 'unknown';
+export const KINDS = [...RECORD_TYPES.filter((type) => type !== 'coachUse'), 'unknown'] as const;
+type Kind = (typeof KINDS)[number];
 
 export interface Tally {
   total: number;
@@ -21,6 +22,8 @@ const NAMES_KEPT = 5;
 export const emptyTally = (): Tally => ({ total: 0, kinds: {}, watchNames: [] });
 export const noChanges = (): Changes => ({ add: emptyTally(), change: emptyTally(), remove: emptyTally() });
 
+export const isEmpty = (changes: Changes): boolean => EFFECTS.every((effect) => changes[effect].total === 0);
+
 export const isLive = (version?: RecordVersion): version is RecordVersion => version?.deleted === false;
 
 export const tombstoneOf = (version: RecordVersion): RecordVersion => ({
@@ -28,10 +31,6 @@ export const tombstoneOf = (version: RecordVersion): RecordVersion => ({
   deleted: true,
   data: {},
 });
-
-/** The ids of the watch and the session that a record belongs to. */
-export const parentsOf = ({ data }: RecordVersion): string[] =>
-  [data.watchId, data.sessionId].filter((id) => typeof id === 'string');
 
 /** A photo's key is how other devices find its picture, so an older version without one must not take it away. */
 export function withPhotoKey(version: RecordVersion, current?: RecordVersion): RecordVersion {
@@ -42,8 +41,11 @@ export function withPhotoKey(version: RecordVersion, current?: RecordVersion): R
 /** Whether the owner would see no difference. Stamps and a photo's key are set by sync. */
 export function looksTheSame(a?: RecordVersion, b?: RecordVersion): boolean {
   if (!isLive(a) || !isLive(b)) return isLive(a) === isLive(b);
-  if (a.type === b.type && JSON.stringify(a.data) === JSON.stringify(b.data)) return true;
-  return compareVersions(withPhotoKey(a, b), { ...withPhotoKey(b, a), updatedAt: a.updatedAt }) === 0;
+  if (a.type === b.type && (a.data === b.data || JSON.stringify(a.data) === JSON.stringify(b.data)))
+    return true;
+  const keyless = (version: RecordVersion) =>
+    version.type === 'photo' ? { ...version, data: { ...version.data, remoteKey: null } } : version;
+  return sameContent(keyless(a), keyless(b));
 }
 
 /** The same version is often counted for several ways of restoring, and checking its shape is slow on a phone. */

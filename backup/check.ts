@@ -4,7 +4,7 @@ import type { RecordVersion } from '../records/shapes';
 import type { ByteSource } from '../utils/byteStreams';
 import { FORMAT, readPhoto, readRecord, VERSION } from './format';
 import { clearWaitingPhotos, setPhotoAside } from './incomingPhotos';
-import { PAGE_SIZE, progressOver, type Device, type OnProgress } from './job';
+import { progressOver, type Device, type OnProgress } from './job';
 import { parseBackup, type Ending, type Outline } from './parse';
 
 /** A backup that was read to its end and waits on the device. There is one at a time. */
@@ -25,6 +25,9 @@ export type Refusal =
   | { problem: 'badRecord'; position: number };
 
 export type Checked = { ok: true; backup: CheckedBackup } | ({ ok: false } & Refusal);
+
+/** Each commit rewrites most of the table's index, so they are few. */
+const RECORDS_A_COMMIT = 10_000;
 
 function refusalOf({ format, version, lists }: Outline, ending: Ending): Refusal | null {
   if (ending === 'empty') return { problem: 'empty' };
@@ -57,7 +60,7 @@ async function setAside({ store, files }: Device, source: ByteSource, onProgress
       if (version) page.push(version);
       else badRecord ??= { problem: 'badRecord', position };
     }
-    if (page.length >= PAGE_SIZE) await flush();
+    if (page.length >= RECORDS_A_COMMIT) await flush();
     for (const photo of photos.map(readPhoto)) {
       if (!photo) backup.damagedPhotos += 1;
       else {

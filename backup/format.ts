@@ -44,8 +44,15 @@ const photoSchema = z.object({
 
 const checksum = (bytes: Uint8Array) => crc32(bytes) >>> 0;
 
-export const photoAsJson = (id: string, bytes: Uint8Array): string =>
-  `{"id":${JSON.stringify(id)},"crc32":${checksum(bytes)},"base64":"${fromByteArray(bytes)}"}`;
+/** A multiple of three, so that the slices' base64 joins up. Small strings are collected sooner than one large one. */
+const SLICE_BYTES = 3 * 16 * 1024;
+
+export async function writePhoto(write: (text: string) => Promise<void>, id: string, bytes: Uint8Array) {
+  await write(`{"id":${JSON.stringify(id)},"crc32":${checksum(bytes)},"base64":"`);
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES)
+    await write(fromByteArray(bytes.subarray(at, at + SLICE_BYTES)));
+  await write('"}');
+}
 
 /** Null when the entry is damaged. */
 export function readPhoto(entry: unknown): { id: string; bytes: Uint8Array } | null {

@@ -1,10 +1,9 @@
-import { idsToRestore, parentsDeletedSince } from '../db/incomingRecords';
+import { getPairs, idsToRestore, parentsDeletedSince } from '../db/incomingRecords';
 import type { Reader } from '../db/sql';
 import { chunks } from '../utils/chunks';
 import { countChange, countIn, emptyTally, isLive, noChanges, type Changes, type Tally } from './changes';
 import type { CheckedBackup } from './check';
 import { PAGE_SIZE, progressOver, type OnProgress } from './job';
-import { getPairs } from './pairs';
 import { RESTORE_MODES, ruleFor, type RestoreMode } from './rules';
 
 export interface Preview {

@@ -19,9 +19,9 @@ import { addReadingOn } from '../testing/store';
 import { accountSetting } from '../db/syncState';
 import { checkBackup, clearCheckedBackup } from './check';
 import { previewRestore } from './preview';
-import { restoreBackup } from './restore';
+import { restoreBackup, StalePreviewError } from './restore';
 import { RESTORE_MODES } from './rules';
-import { undoRestore } from './undo';
+import { previewUndo, undoRestore } from './undo';
 
 const join = ({ store }, account = 'a') =>
   store.write((tx) =>
@@ -157,6 +157,18 @@ describe('replace', () => {
       change: {},
       remove: { watch: 1 },
     });
+  });
+
+  it('removes nothing that arrived after the preview', async () => {
+    const { device, file } = await drifted();
+    const backup = await check(device, file);
+    const { changes } = await device.store.read((reader) => previewRestore(reader, backup));
+    await addWatch(device, 'Just synced');
+    const before = await versionsOf(device);
+    await expect(restoreBackup(device, backup, 'replace', { shown: changes.replace })).rejects.toThrow(
+      StalePreviewError,
+    );
+    expect(await versionsOf(device)).toEqual(before);
   });
 
   it('refuses a backup that is no longer open', async () => {
@@ -353,7 +365,8 @@ it('does what its preview says, once, and undoes it, after any history', () => {
     expect(parents.filter((id) => id && !after[id])).toEqual([]);
     expect(kinds((await preview(ours, file)).changes[mode])).toEqual({ add: {}, change: {}, remove: {} });
 
-    await undoRestore(ours);
+    const foreseen = await previewUndo(ours);
+    expect((await undoRestore(ours))?.changes).toEqual(foreseen?.changes);
     expect(await collectionOf(ours)).toEqual(before);
     // Any stamp or tombstone left behind would overrule the account at the first sign-in.
     if (!signedIn) expect(await versionsOf(ours)).toEqual(versions);

@@ -1,15 +1,11 @@
+import type { Pair } from '../db/incomingRecords';
+import { parentIds } from '../records/lineage';
 import type { RecordVersion } from '../records/shapes';
 import { compareVersions } from '../sync/protocol';
-import { isLive, parentsOf, tombstoneOf, withPhotoKey } from './changes';
+import { isLive, tombstoneOf, withPhotoKey } from './changes';
 
 export const RESTORE_MODES = ['merge', 'mergeWithDeleted', 'replace'] as const;
 export type RestoreMode = (typeof RESTORE_MODES)[number];
-
-/** One record on this device and in the backup. Either can be absent. */
-export interface Pair {
-  ours?: RecordVersion;
-  theirs?: RecordVersion;
-}
 
 export interface Write {
   version: RecordVersion;
@@ -33,7 +29,7 @@ function merge(parentsDeletedSince: ReadonlySet<string>, withDeleted: boolean): 
   const inUse = new Set<string>();
 
   const decide: Rule = ({ ours, theirs }) => {
-    if (!theirs) return null;
+    if (!theirs || (theirs.data === ours?.data && theirs.updatedAt === ours.updatedAt)) return null;
     const newer = !ours || compareVersions(theirs, ours) > 0;
     if (theirs.deleted) {
       if (!newer || !isRemovable(ours) || inUse.has(ours.id)) return null;
@@ -41,14 +37,14 @@ function merge(parentsDeletedSince: ReadonlySet<string>, withDeleted: boolean): 
       return { version: theirs, asEdit: ours.type === 'photo' };
     }
     if (isLive(ours)) return newer ? { version: withPhotoKey(theirs, ours), asEdit: false } : null;
-    const deletedSince = !newer || parentsOf(theirs).some((id) => parentsDeletedSince.has(id));
+    const deletedSince = !newer || parentIds(theirs).some((id) => parentsDeletedSince.has(id));
     return deletedSince && !withDeleted ? null : { version: theirs, asEdit: deletedSince };
   };
 
   return (pair) => {
     const write = decide(pair);
     const result = write?.version ?? pair.ours;
-    if (isLive(pair.ours) && result) for (const id of parentsOf(result)) inUse.add(id);
+    if (isLive(pair.ours) && result) for (const id of parentIds(result)) inUse.add(id);
     return write;
   };
 }

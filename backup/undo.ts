@@ -8,9 +8,10 @@ import {
   type PastRestore,
 } from '../db/safetyCopies';
 import type { Reader } from '../db/sql';
+import { accountOf } from '../db/syncState';
+import { parentIds } from '../records/lineage';
 import type { RecordVersion } from '../records/shapes';
 import { chunks } from '../utils/chunks';
-import { accountOf } from '../db/syncState';
 import {
   countChange,
   countIn,
@@ -18,14 +19,13 @@ import {
   isLive,
   looksTheSame,
   noChanges,
-  parentsOf,
   tombstoneOf,
   withPhotoKey,
   type Changes,
   type Tally,
 } from './changes';
 import { PAGE_SIZE, progressOver, type Device, type OnProgress } from './job';
-import { linkPhotos } from './linkPhotos';
+import { VersionWriter } from './versionWriter';
 
 export interface UndoOutcome {
   changes: Changes;
@@ -33,9 +33,12 @@ export interface UndoOutcome {
   kept: Tally;
 }
 
+export type UndoPreview = UndoOutcome & Pick<PastRestore, 'restoredAt'>;
+
 interface Reversal {
   current: RecordVersion;
-  previous: RecordVersion | undefined;
+  /** The version before the restore, if there was one. */
+  before: RecordVersion | undefined;
 }
 
 /** The restore that an undo would take back. After that, the one before it can be undone. */
@@ -68,12 +71,12 @@ async function planUndo(
       const reverses =
         copy && looksTheSame(current, copy.written) && !(removes && (!mayRemove || inUse.has(id)));
       if (reverses) {
-        reversals.push({ current, previous: copy.previous });
+        reversals.push({ current, before: copy.previous });
         countChange(outcome.changes, current, copy.previous);
       } else if (copy && isLive(current) && !looksTheSame(copy.previous, copy.written))
         countIn(outcome.kept, current);
       const result = reverses ? copy.previous : current;
-      if (result) for (const parent of parentsOf(result)) inUse.add(parent);
+      if (result) for (const parent of parentIds(result)) inUse.add(parent);
     }
     await apply?.(reversals);
     advance(page.length);
@@ -81,45 +84,51 @@ async function planUndo(
   return outcome;
 }
 
-export const previewUndo = (reader: Reader, restore: PastRestore, onProgress?: OnProgress) =>
-  planUndo(reader, restore, onProgress);
+/** What `undoRestore` would do. Null if there is no restore to undo. */
+export function previewUndo({ store }: Device, onProgress?: OnProgress): Promise<UndoPreview | null> {
+  return store.read(async (reader) => {
+    const restore = await undoableRestore(reader, store.sources.now());
+    return restore && { restoredAt: restore.restoredAt, ...(await planUndo(reader, restore, onProgress)) };
+  });
+}
 
 /** Takes back the latest restore in one transaction, and leaves every edit made since. Null if there is none. */
 export function undoRestore({ store, files }: Device, onProgress?: OnProgress): Promise<UndoOutcome | null> {
   return store.write(async (tx) => {
     const restore = await undoableRestore(tx, tx.sources.now());
     if (!restore) return null;
-    const revived = new Set<string>();
+    const writer = new VersionWriter(tx);
 
     // Before the first sign-in the restore must leave no trace: its stamps and tombstones would overrule the account.
     const rollBack = async (reversals: Reversal[]) => {
-      await tx.put(
-        reversals.flatMap(({ previous }) => previous ?? []),
-        { pending: true },
+      await writer.write(
+        reversals.flatMap(({ current, before }) => (before ? { previous: current, written: before } : [])),
       );
       await eraseRecords(
         tx,
-        reversals.flatMap(({ current, previous }) => (previous ? [] : current.id)),
+        reversals.flatMap(({ current, before }) => (before ? [] : current.id)),
       );
     };
     const editBack = (reversals: Reversal[]) =>
-      tx.put(
+      writer.write(
         reversals
-          .filter(({ current, previous }) => !looksTheSame(current, previous))
-          .map(({ current, previous }) => ({
-            ...withPhotoKey(previous ?? tombstoneOf(current), current),
-            updatedAt: tx.stampAfter(current),
+          .filter(({ current, before }) => !looksTheSame(current, before))
+          .map(({ current, before }) => ({
+            previous: current,
+            written: {
+              ...withPhotoKey(before ?? tombstoneOf(current), current),
+              updatedAt: tx.stampAfter(current),
+            },
           })),
-        { pending: true },
       );
-    const reverse = (await accountOf(tx)) === null ? rollBack : editBack;
 
-    const outcome = await planUndo(tx, restore, onProgress, (reversals) => {
-      for (const { current } of reversals)
-        if (current.type === 'photo' && current.deleted) revived.add(current.id);
-      return reverse(reversals);
-    });
-    await linkPhotos(tx, files, revived);
+    const outcome = await planUndo(
+      tx,
+      restore,
+      onProgress,
+      (await accountOf(tx)) === null ? rollBack : editBack,
+    );
+    await writer.finish(files);
     await forgetRestore(tx, restore.id);
     return outcome;
   });

@@ -1,7 +1,7 @@
 import { countVersions, countWatches, eachVersionAsJson, listAllPhotos } from '../db/backupRows';
 import { toInstant } from '../records/time';
 import type { ByteSink } from '../utils/byteStreams';
-import { FORMAT, photoAsJson, VERSION } from './format';
+import { FORMAT, VERSION, writePhoto } from './format';
 import { progressOver, type Device, type OnProgress } from './job';
 
 export interface BackupSummary {
@@ -22,23 +22,17 @@ export async function writeBackup(
 ): Promise<BackupSummary> {
   const encoder = new TextEncoder();
   const write = (text: string) => sink(encoder.encode(text));
-  const openList = async (name: string) => {
-    await write(`,"${name}":[`);
-    let separator = '\n';
-    return async (entries: string[]) => {
-      await write(separator + entries.join(',\n'));
-      separator = ',\n';
-    };
-  };
+  const startLine = (first: boolean) => write(first ? '\n' : ',\n');
 
   // One turn at the store, so that no edit or sync falls between two pages.
   const { watches, photos, advance } = await store.read(async (reader) => {
     const photos = withPhotos ? await listAllPhotos(reader) : [];
     const advance = progressOver((await countVersions(reader)) + photos.length * PHOTO_STEPS, onProgress);
     await write(`{"format":"${FORMAT}","version":${VERSION},"createdAt":"${toInstant(store.sources.now())}"`);
-    const addRecords = await openList('records');
-    await eachVersionAsJson(reader, async (page) => {
-      await addRecords(page);
+    await write(',"records":[');
+    await eachVersionAsJson(reader, async (page, first) => {
+      await startLine(first);
+      await write(page.join(',\n'));
       advance(page.length);
     });
     await write('\n]');
@@ -46,12 +40,13 @@ export async function writeBackup(
   });
 
   // The store is free again: a photo's file never changes, and outlives the photo's deletion.
-  const addPhotos = await openList('photos');
+  await write(',"photos":[');
   let written = 0;
   for (const { id, localPath } of photos) {
     const bytes = localPath === null ? null : await files.read(localPath);
     if (bytes?.length) {
-      await addPhotos([photoAsJson(id, bytes)]);
+      await startLine(written === 0);
+      await writePhoto(write, id, bytes);
       written += 1;
     }
     advance(PHOTO_STEPS);

@@ -8,21 +8,28 @@ export const countVersions = (reader: Reader): Promise<number> =>
 export const countWatches = (reader: Reader): Promise<number> =>
   count(reader, `SELECT count(*) AS n FROM records WHERE readable = 1 AND type = 'watch'`);
 
-/** Hands over every stored version as JSON text, a page at a time. SQLite builds the text far faster than a phone's JavaScript. */
+/** SQL for a row's version as JSON text, or null for no row. SQLite builds it far faster than a phone's JavaScript. */
+export const versionJson = (table: string, data = `${table}.data`): string =>
+  `iif(${table}.id IS NULL, NULL, json_object('type', ${table}.type, 'id', ${table}.id, 'updatedAt', ${table}.updatedAt,
+     'deleted', json(iif(${table}.deleted, 'true', 'false')), 'data', json(${data})))`;
+
+/** Hands over every stored version as JSON text, a page at a time. */
 export async function eachVersionAsJson(
   reader: Reader,
-  visit: (page: string[]) => Promise<void>,
+  visit: (page: string[], first: boolean) => Promise<void>,
 ): Promise<void> {
   for (let after = 0; ;) {
     const rows = await reader.all<{ position: number; json: string }>(
-      `SELECT rowid AS position, json_object('type', type, 'id', id, 'updatedAt', updatedAt,
-         'deleted', json(iif(deleted, 'true', 'false')), 'data', json(data)) AS json
+      `SELECT rowid AS position, ${versionJson('records')} AS json
        FROM records WHERE rowid > ? ORDER BY rowid LIMIT ?`,
       [after, PAGE],
     );
     const last = rows[rows.length - 1];
     if (!last) return;
-    await visit(rows.map(({ json }) => json));
+    await visit(
+      rows.map(({ json }) => json),
+      after === 0,
+    );
     after = last.position;
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordVersion } from '../records/shapes';
-import { toVersion, VERSION_COLUMNS, type VersionRow } from './rows';
+import { versionJson } from './backupRows';
+import { VERSION_COLUMNS } from './rows';
 import { defineSetting, readSetting, writeSetting } from './settings';
 import type { Reader } from './sql';
 import type { Transaction } from './transaction';
@@ -37,33 +38,49 @@ export function addIncoming(tx: Transaction, versions: readonly RecordVersion[])
   );
 }
 
-export async function getIncoming(
-  reader: Reader,
-  ids: readonly string[],
-): Promise<Map<string, RecordVersion>> {
-  const rows = await reader.all<VersionRow>(
-    `SELECT ${VERSION_COLUMNS} FROM incomingRecords WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
-  );
-  return new Map(rows.map((row) => [row.id, toVersion(row)]));
+/** One record on this device and in the backup. Either can be absent. When their data is equal, it is one object. */
+export interface Pair {
+  ours?: RecordVersion;
+  theirs?: RecordVersion;
 }
 
-/** The ids that `query` gives with their types, and those of every live record, each before whatever it belongs to. */
+export async function getPairs(reader: Reader, ids: readonly string[]): Promise<Pair[]> {
+  const rows = await reader.all<Record<keyof Pair, string | null>>(
+    `SELECT ${versionJson('theirs')} AS theirs, ${versionJson('ours', 'nullif(ours.data, theirs.data)')} AS ours
+     FROM json_each(?) LEFT JOIN incomingRecords AS theirs ON theirs.id = value LEFT JOIN records AS ours ON ours.id = value
+     ORDER BY key`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map((row) => {
+    const theirs = row.theirs === null ? undefined : JSON.parse(row.theirs);
+    const ours = row.ours === null ? undefined : JSON.parse(row.ours);
+    if (ours) ours.data ??= theirs.data;
+    return { ours, theirs };
+  });
+}
+
+/**
+ * The ids in `rows` and those of every live record, each before whatever it belongs to. They otherwise keep
+ * their order on disk, where they are quickest to read.
+ */
 export async function idsChildrenFirst(
   reader: Reader,
-  query: string,
+  rows: string,
   params: number[] = [],
 ): Promise<string[]> {
-  const rows = await reader.all<{ id: string }>(
-    `SELECT id FROM (${query} UNION ALL SELECT id, type FROM records WHERE deleted = 0)
-     GROUP BY id ORDER BY max(type = 'watch'), max(type = 'session'), id`,
-    params,
+  const found = await reader.all<{ id: string }>(
+    `SELECT id FROM (
+       SELECT id, type, 0 AS side, rowid AS position FROM ${rows}
+       UNION ALL
+       SELECT id, type, 1, rowid FROM records WHERE deleted = 0 AND id NOT IN (SELECT id FROM ${rows}))
+     ORDER BY type = 'watch', type = 'session', side, position`,
+    [...params, ...params],
   );
-  return rows.map(({ id }) => id);
+  return found.map(({ id }) => id);
 }
 
 export const idsToRestore = (reader: Reader): Promise<string[]> =>
-  idsChildrenFirst(reader, 'SELECT id, type FROM incomingRecords');
+  idsChildrenFirst(reader, 'incomingRecords');
 
 /** The watches and sessions of the backup that were deleted after it was made. */
 export async function parentsDeletedSince(reader: Reader): Promise<Set<string>> {

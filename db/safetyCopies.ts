@@ -34,11 +34,16 @@ export function addRestore(tx: Transaction, { id, restoredAt, accountId }: PastR
 }
 
 export function addSafetyCopies(tx: Transaction, restoreId: number, copies: SafetyCopy[]): Promise<void> {
+  const rows = copies.map(({ previous, written }) => [
+    written.id,
+    written.type,
+    previous && JSON.stringify(previous),
+    written.data === previous?.data && written.deleted === previous.deleted ? null : JSON.stringify(written),
+  ]);
   return tx.run(
     `INSERT INTO safetyCopies (restoreId, id, type, previous, written)
-     SELECT ?, value ->> '$.written.id', value ->> '$.written.type', value -> 'previous', value -> 'written'
-     FROM json_each(?)`,
-    [restoreId, JSON.stringify(copies)],
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [restoreId, JSON.stringify(rows)],
   );
 }
 
@@ -57,7 +62,7 @@ export function latestRestore(
 }
 
 export const idsToUndo = (reader: Reader, restoreId: number): Promise<string[]> =>
-  idsChildrenFirst(reader, 'SELECT id, type FROM safetyCopies WHERE restoreId = ?', [restoreId]);
+  idsChildrenFirst(reader, 'safetyCopies WHERE restoreId = ?', [restoreId]);
 
 export async function getSafetyCopies(
   reader: Reader,
@@ -65,7 +70,8 @@ export async function getSafetyCopies(
   ids: readonly string[],
 ): Promise<Map<string, SafetyCopy>> {
   const rows = await reader.all<{ id: string; previous: string | null; written: string }>(
-    'SELECT id, previous, written FROM safetyCopies WHERE restoreId = ? AND id IN (SELECT value FROM json_each(?))',
+    `SELECT id, previous, coalesce(written, previous) AS written FROM safetyCopies
+     WHERE restoreId = ? AND id IN (SELECT value FROM json_each(?))`,
     [restoreId, JSON.stringify(ids)],
   );
   return new Map(

@@ -1,6 +1,7 @@
 /**
  * `incomingRecords` holds a checked backup until it is restored or put aside. `safetyCopies` holds, for each
- * record that a restore wrote, the version before it (null if there was none) and the version it wrote.
+ * record that a restore wrote, the version before it (null if there was none) and the version that it
+ * wrote (null if only the stamp differs).
  */
 export default `
   CREATE TABLE incomingRecords (
@@ -18,7 +19,7 @@ export default `
     id TEXT NOT NULL,
     type TEXT NOT NULL,
     previous TEXT,
-    written TEXT NOT NULL,
+    written TEXT,
     PRIMARY KEY (restoreId, id)
   );
 `;
