@@ -1,7 +1,8 @@
 import { isReadable, RECORD_TYPES, type RecordType, type RecordVersion } from '../records/shapes';
 import { sameContent } from '../sync/versions';
 
-export const EFFECTS = ['add', 'change', 'remove'] as const;
+/** Gravest first, so that a loss is never below the fold. */
+export const EFFECTS = ['remove', 'change', 'add'] as const;
 export type Effect = (typeof EFFECTS)[number];
 
 /** What the owner knows a record as. `unknown` is a record that this version of the app can't show. */

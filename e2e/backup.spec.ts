@@ -8,7 +8,10 @@ import { addReading } from './readings';
 
 const VERSION_1 = readFileSync('backup/fixtures/version-1.json');
 const group = (page, name) => page.getByRole('group', { name, exact: true });
-const photoWidth = (page, name) => button(page, name).locator('img').evaluate((img) => img.naturalWidth);
+const photoWidth = (page, name) =>
+  button(page, name)
+    .locator('img')
+    .evaluate((img) => img.naturalWidth);
 
 async function addWatchWithPhoto(page, name) {
   await tap(page, 'Add a watch');
@@ -32,7 +35,9 @@ test('a backup restores an identical collection into another profile', async ({ 
   await openApp(other);
   await openTab(other, 'Settings');
   await pickBackup(other, file);
-  await expect(group(other, 'Will add')).toContainText(/Watches1Glashütte ⌚Photos1Sessions1Manual readings1/);
+  await expect(group(other, 'Will add')).toContainText(
+    /Watches1Glashütte ⌚Photos1Sessions1Manual readings1/,
+  );
   await tap(other, 'Merge into my collection');
   await tap(other, 'Done');
   await other.reload();
@@ -113,7 +118,6 @@ for (const [name, language, colorScheme] of [
       const { backup, restore, undoRestore, onboarding, tabs } = translations[language];
       const check = async (words) => {
         await expect(page.getByText(words).filter({ visible: true }).first()).toBeVisible();
-        if (process.env.SHOT) await page.screenshot({ path: `/tmp/bk/${name}-${(globalThis.n = (globalThis.n ?? 0) + 1) % 5}.png` });
         await expectAccessible(page);
       };
       await openApp(page, { ads: onboarding.ads.decline });

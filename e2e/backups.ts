@@ -13,7 +13,9 @@ export async function downloadBackup(page) {
 export async function pickBackup(page, content, button = 'Restore') {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, button);
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
 }
 
 /** The live records and the pictures of a backup, in a fixed order. */
