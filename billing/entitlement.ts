@@ -76,8 +76,8 @@ export function msUntilTrialReminder({ subscription, asOf }: Entitlement): numbe
   return wait > 0 ? wait : null;
 }
 
-/** The Pro plans worth offering, best value first. A subscription that has not ended is changed, not bought again. */
-export function plansOnOffer({ source, subscription }: Entitlement): ProPlanId[] {
-  if (source === 'lifetime') return [];
-  return subscription && subscription.state !== 'ended' ? ['lifetime'] : ['annual', 'monthly', 'lifetime'];
+/** The Pro plans to offer, best value first. A subscription that awaits payment or a connection is not sold again. */
+export function plansOnOffer({ subscription }: Entitlement): ProPlanId[] {
+  const stalled = subscription?.state === 'onHold' || subscription?.state === 'unconfirmed';
+  return stalled ? ['lifetime'] : ['annual', 'monthly', 'lifetime'];
 }

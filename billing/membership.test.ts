@@ -1,5 +1,6 @@
 import { DAY_MS } from '../records/time';
-import { sandboxWorld } from '../testing/sandbox';
+import { addWatch, backUp, openDevice, restoreFrom, watchNamesOf } from '../testing/backup';
+import { sandboxWorld, valueOf } from '../testing/sandbox';
 import { msUntilTrialReminder, trialDaysLeft } from './entitlement';
 
 /** An owner one day into a paid month. */
@@ -114,3 +115,28 @@ it('counts the trial’s days, and reminds two days before it converts unless it
   world.passDays(6.5);
   expect(standing()).toEqual([1, null]);
 });
+
+it.each(['merge', 'replace'])(
+  'gives back neither Pro nor the trial with a backup restored by %s',
+  async (mode) => {
+    const world = sandboxWorld();
+    const device = await openDevice();
+    const { membership } = await world.startApp(device.store);
+    await addWatch(device, 'Diver', { readings: 12 });
+    const beforeTrial = await backUp(device);
+    await membership.purchase('monthly');
+    const duringTrial = await backUp(device);
+    await membership.manage({ kind: 'cancel' });
+    world.passDays(8);
+    await membership.refresh();
+
+    for (const backup of [beforeTrial, duringTrial]) {
+      await restoreFrom(device, backup, mode);
+      world.device.online = false;
+      expect((await world.startApp(device.store)).membership.current().pro).toBe(false);
+      world.device.online = true;
+      expect((await valueOf(world.billing.getPlans())).filter(({ trial }) => trial)).toEqual([]);
+    }
+    expect(await watchNamesOf(device)).toEqual(['Diver']);
+  },
+);

@@ -6,7 +6,11 @@ import { useSetting } from '../context/settings';
 import type { Routes } from '../navigation/routes';
 import PlaceholderAd from './membership/PlaceholderAd';
 
-const LISTENING_SCREENS: readonly string[] = ['Timegrapher', 'Coach'] satisfies (keyof Routes)[];
+const LISTENING_SCREENS: readonly string[] = [
+  'Timegrapher',
+  'Coach',
+  'CalibrationRun',
+] satisfies (keyof Routes)[];
 
 export default function AdSlot() {
   const consent = useSetting(adConsentSetting);

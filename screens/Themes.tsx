@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PAID_THEMES, type PaidThemeId } from '../billing/products';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -34,6 +34,7 @@ export default function Themes() {
   const inUse = useThemeInUse();
   const preview = useThemePreview();
   const query = usePlans();
+  const { fontScale } = useWindowDimensions();
   useFocusEffect(useCallback(() => endPreview, []));
 
   const priceOf = (id: PaidThemeId) => {
@@ -74,9 +75,9 @@ export default function Themes() {
               ]}
             >
               <Dial size={84} fill={action} ink={onAction} />
-              <View style={[layout.tight, styles.words]}>
+              <View style={[layout.tight, styles.words, { flexBasis: 140 * fontScale }]}>
                 <View style={layout.row}>
-                  <AppText kind="heading" style={[layout.fill, { color: ink }]}>
+                  <AppText kind="heading" style={[styles.name, { color: ink }]}>
                     {t(`themes.${id}.name`)}
                   </AppText>
                   {shown && <Icon name="checkmark-circle" color={action} />}
@@ -99,5 +100,6 @@ export default function Themes() {
 
 const styles = StyleSheet.create({
   swatch: { borderRadius: 15, borderWidth: 2, padding: GUTTER, gap: GUTTER },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -4,8 +4,8 @@ import { DAY_MS } from '../records/time';
 import { openStore, START } from './store';
 
 /** A device with a sandbox store. Change `device` to set its clock, take it offline or refuse the sheet. */
-export function sandboxWorld({ now = START, currency = 'USD' } = {}) {
-  const device = { now, currency, online: true, agrees: true, sheets: [], ledger: null, diskFull: false };
+export function sandboxWorld({ now = START, region = 'US' } = {}) {
+  const device = { now, region, online: true, agrees: true, sheets: [], ledger: null, diskFull: false };
   const openSandbox = () =>
     new SandboxStore({
       storage: {
@@ -16,7 +16,7 @@ export function sandboxWorld({ now = START, currency = 'USD' } = {}) {
         },
       },
       deviceNow: () => device.now,
-      deviceCurrency: () => device.currency,
+      deviceRegion: () => device.region,
       isOnline: async () => device.online,
       confirm: async (plan) => {
         device.sheets.push(plan);

@@ -112,12 +112,12 @@ it('fails a purchase whose connection drops while the sheet is open', async () =
 });
 
 it('prices in the currency of the region, and keeps that of the first order', async () => {
-  const { billing, device } = sandboxWorld({ currency: 'BRL' });
+  const { billing, device } = sandboxWorld({ region: 'BR' });
   const currency = async () => (await valueOf(billing.getPlans()))[0].price.currency;
   expect(await currency()).toBe('USD');
-  device.currency = 'JPY';
+  device.region = 'JP';
   await billing.purchase('lume');
-  device.currency = 'EUR';
+  device.region = 'DE';
   expect(await currency()).toBe('JPY');
 });
 

@@ -3,23 +3,15 @@ import { useLocale } from '../../context/locale';
 import { changeSubscription } from '../../context/storeActions';
 import Button from '../Button';
 import Notice from '../Notice';
+import RenewalNotice from './RenewalNotice';
 
 /** Whatever about the membership needs the owner's attention. */
 export default function MembershipNotices() {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const { source, subscription, awaitingApproval } = useEntitlement();
-  const state = source === 'lifetime' ? null : subscription?.state;
   return (
     <>
-      {subscription &&
-        (state === 'grace' || state === 'onHold' || state === 'unconfirmed') &&
-        subscription.renewal && (
-          <Notice
-            tone={state === 'onHold' ? 'danger' : 'warning'}
-            title={t(`membership.notices.${state}.title`)}
-            message={t(`membership.notices.${state}.message`, { date: format.date(subscription.endsAt) })}
-          />
-        )}
+      <RenewalNotice />
       {source === 'lifetime' && subscription?.renewal && (
         <Notice
           tone="warning"

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { plansOnOffer } from '../../billing/entitlement';
 import type { Feature } from '../../billing/gates';
 import { isSubscription, type ProductId } from '../../billing/products';
@@ -22,6 +22,9 @@ import MembershipNotices from './MembershipNotices';
 import PlanPicker from './PlanPicker';
 import StoreAnswer from './StoreAnswer';
 
+/** In a lower window, the dial would push the third plan out of view. */
+const DIAL_FITS_FROM = 740;
+
 interface Props {
   /** What the owner asked for, which the page leads with. */
   feature?: Feature;
@@ -34,6 +37,7 @@ export default function Offer({ feature, onNotBought }: Props) {
   const locale = useLocale();
   const { t } = locale;
   const theme = useTheme();
+  const { height } = useWindowDimensions();
   const query = usePlans();
   const [picked, setPicked] = useState<ProductId>();
   const onSale = query.data?.status === 'ok' ? query.data.value : [];
@@ -75,9 +79,11 @@ export default function Offer({ feature, onNotBought }: Props) {
       {(title) => (
         <ScrollView tabIndex={0} contentContainerStyle={[layout.column, styles.content]}>
           <View style={layout.tight}>
-            <Dial size={116} fill={theme.action} ink={theme.onAction}>
-              {feature && <Icon name={FEATURE_ICONS[feature]} size={42} color={theme.onAction} />}
-            </Dial>
+            {height >= DIAL_FITS_FROM && (
+              <Dial size={116} fill={theme.action} ink={theme.onAction}>
+                {feature && <Icon name={FEATURE_ICONS[feature]} size={42} color={theme.onAction} />}
+              </Dial>
+            )}
             <AppText kind="label" tone="muted" centred style={styles.brand}>
               {t('products.pro')}
             </AppText>

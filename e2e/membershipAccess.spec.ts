@@ -1,0 +1,44 @@
+import { createTranslate } from '../utils/translate';
+import { expectAccessible } from './access';
+import { expect, heading, openApp, openTab, tap, test } from './app';
+
+for (const [locale, colorScheme] of [
+  ['en-US', 'light'],
+  ['de-DE', 'dark'],
+  ['ar-SA', 'light'],
+]) {
+  test.describe(`${locale}, ${colorScheme}`, () => {
+    test.use({ locale, colorScheme });
+
+    test('the membership screens are accessible', async ({ page }) => {
+      const t = createTranslate(locale.slice(0, 2));
+      const row = (key) => new RegExp(`^${t(key)}`);
+      const inspect = async (title) => {
+        await expect(heading(page, t(title))).toBeVisible();
+        await expectAccessible(page);
+      };
+      await openApp(page, { ads: t('onboarding.ads.allow') });
+      await tap(page, t('collection.import'));
+      await inspect('features.csvImport.headline');
+      await tap(page, t('privacy.title'));
+      await inspect('privacy.title');
+      await tap(page, t('common.back'));
+      await page.getByRole('main').getByRole('button').last().click();
+      await inspect('products.annual');
+      await tap(page, t('sandbox.confirm'));
+
+      await openTab(page, t('tabs.settings'));
+      await tap(page, row('sandbox.title'));
+      await tap(page, t('sandbox.failRenewal'));
+      await inspect('tabs.settings');
+      await page.getByRole('switch', { name: t('sandbox.declinePayments') }).click();
+      await tap(page, row('sandbox.title'));
+      await tap(page, row('products.annual'));
+      await inspect('membership.history');
+      await tap(page, t('common.back'));
+      await tap(page, row('themes.paid'));
+      await page.getByRole('radio', { name: t('themes.salmon.name') }).click();
+      await inspect('themes.paid');
+    });
+  });
+}
