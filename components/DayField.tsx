@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useLocale } from '../context/locale';
+import { useFirstWeekday, useLocale } from '../context/locale';
 import { useTheme } from '../context/useTheme';
 import DayPicker from '../device/DayPicker';
 import FieldFrame, { INPUT_TEXT, type FieldProps } from './FieldFrame';
@@ -17,6 +17,7 @@ export interface DayFieldProps extends FieldProps {
 export default function DayField({ value, onChange, maxDay, optional, ...field }: DayFieldProps) {
   const theme = useTheme();
   const { t, format } = useLocale();
+  const firstWeekday = useFirstWeekday();
   return (
     <FieldFrame {...field}>
       <View style={layout.fill}>
@@ -25,6 +26,7 @@ export default function DayField({ value, onChange, maxDay, optional, ...field }
           value={value}
           text={value ? format.day(value) : t('common.chooseDate')}
           maxDay={maxDay}
+          firstWeekday={firstWeekday}
           dark={theme.dark}
           style={{ ...INPUT_TEXT, color: value ? theme.ink : theme.muted }}
           onChange={onChange}

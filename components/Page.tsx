@@ -10,7 +10,7 @@ export default function Page({ children, ...frame }: PageProps & { children?: Re
     <PageFrame {...frame}>
       {(title) => (
         <KeyboardAwareScrollView
-          bottomOffset={40}
+          bottomOffset={frame.footer ? 110 : 40}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={[layout.column, styles.content]}

@@ -1,13 +1,14 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../context/locale';
 import { useTheme } from '../context/useTheme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import IconButton from './IconButton';
-import { GAP, GUTTER, layout } from './metrics';
+import { GAP, GUTTER, layout, TAB_BAR_HEIGHT } from './metrics';
 
 export interface PageProps {
   title: string;
@@ -16,7 +17,7 @@ export interface PageProps {
   corner?: ReactNode;
   /** Shows a close cross in place of the back arrow, with this label. */
   closeLabel?: string;
-  /** Stays in view below the scrolling content. */
+  /** Stays in view below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
 }
 
@@ -34,7 +35,7 @@ export default function PageFrame({
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const hasBar = !isFirst || corner !== undefined;
 
   return (
@@ -61,7 +62,14 @@ export default function PageFrame({
           </AppText>
         </View>,
       )}
-      {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: TAB_BAR_HEIGHT + bottom }}
+          style={{ backgroundColor: theme.ground }}
+        >
+          <View style={[layout.column, styles.footer]}>{footer}</View>
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }

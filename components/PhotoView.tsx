@@ -37,7 +37,7 @@ export default function PhotoView({ localPath, size, label, absentText }: Props)
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name={label ? 'image-outline' : 'watch-outline'} size={32} color={theme.muted} />
+        <Icon name={label ? 'image-outline' : 'time-outline'} size={32} color={theme.muted} />
       )}
       {uri === null && absentText !== undefined && (
         <AppText kind="small" tone="muted" centred style={styles.absent}>

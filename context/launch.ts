@@ -1,3 +1,4 @@
+import { clearCheckedBackup } from '../backup/check';
 import { sweepPhotoFiles } from '../db/photos';
 import { photoFiles } from '../device/photoFiles';
 import { openAppStore } from './appStore';
@@ -23,6 +24,10 @@ export async function launch(): Promise<void> {
     if (changed.has('settings')) loadSettings().catch(reportFailure);
   });
   // Sync writes photo files, so it waits for the sweep.
-  sweepPhotoFiles(store, photoFiles).catch(reportFailure).then(startSync).catch(reportFailure);
+  clearCheckedBackup({ store, files: photoFiles })
+    .then(() => sweepPhotoFiles(store, photoFiles))
+    .catch(reportFailure)
+    .then(startSync)
+    .catch(reportFailure);
   startReminders().catch(reportFailure);
 }

@@ -8,5 +8,5 @@ function everyMinute(notify: () => void) {
 
 /** The device's time to the minute, which keeps "5 minutes ago" true while a screen stays open. */
 export function useMinute(): number {
-  return useSyncExternalStore(everyMinute, () => Math.round(Date.now() / MINUTE_MS) * MINUTE_MS);
+  return useSyncExternalStore(everyMinute, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
 }

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type AndroidNativeProps } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, Pressable, Text, View, type TextStyle } from 'react-native';
 import { fromLocalDay, toLocalDay } from '../records/time';
@@ -11,12 +11,23 @@ export interface DayPickerProps {
   /** The value in the owner's format, or a prompt. */
   text: string;
   maxDay?: string;
+  /** 0 is Sunday. */
+  firstWeekday: number;
   dark: boolean;
   style: TextStyle;
   onChange(day: string): void;
 }
 
-export default function DayPicker({ label, value, text, maxDay, dark, style, onChange }: DayPickerProps) {
+export default function DayPicker({
+  label,
+  value,
+  text,
+  maxDay,
+  firstWeekday,
+  dark,
+  style,
+  onChange,
+}: DayPickerProps) {
   const [open, setOpen] = useState(false);
   const toggle = () => {
     // The iOS calendar opens with today selected, and reports no tap on the selected day.
@@ -31,6 +42,7 @@ export default function DayPicker({ label, value, text, maxDay, dark, style, onC
       {open && (
         <DateTimePicker
           mode="date"
+          firstDayOfWeek={firstWeekday as AndroidNativeProps['firstDayOfWeek']}
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           themeVariant={dark ? 'dark' : 'light'}
           value={fromLocalDay(value || toLocalDay(new Date()))}

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../components/Icon';
-import { layout } from '../components/metrics';
+import { layout, TAB_BAR_HEIGHT } from '../components/metrics';
 import Tappable from '../components/Tappable';
 import { useLocale } from '../context/locale';
 import { useTheme } from '../context/useTheme';
@@ -40,7 +40,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 60, flexDirection: 'row', paddingHorizontal: 0 },
+  bar: { height: TAB_BAR_HEIGHT, flexDirection: 'row', paddingHorizontal: 0 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 5 },
   mark: { width: 28, height: 2, borderRadius: 1 },
 });

@@ -34,6 +34,7 @@ export type FieldProblem =
   | 'notAnAmount'
   | 'notACurrency'
   | 'notADate'
+  | 'futureDate'
   | 'hourRange'
   | 'minuteRange'
   | 'offsetRange';

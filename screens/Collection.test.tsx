@@ -1,4 +1,3 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
@@ -31,7 +30,7 @@ test('adds a watch with a scaled photo and a purchase date', async () => {
   await screen.findByRole('button', { name: 'Remove photo 1' });
   await tap(/Purchase date/);
   await act(async () =>
-    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2021, 1, 3, 23, 30)),
+    screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(2021, 1, 3, 23, 30)),
   );
   await tap('Save');
   await screen.findByText('Never measured');

@@ -53,7 +53,7 @@ export default function Collection({ navigation }: ScreenProps<'Collection'>) {
           <EmptyState icon="search" title={t('collection.noMatch')} />
         ) : (
           <EmptyState
-            icon="watch-outline"
+            icon="stopwatch-outline"
             title={t('collection.empty')}
             message={t('collection.emptyHelp')}
           />

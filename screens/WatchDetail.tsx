@@ -3,6 +3,7 @@ import AppText from '../components/AppText';
 import Button from '../components/Button';
 import PhotoStrip from '../components/collection/PhotoStrip';
 import Details from '../components/Details';
+import FreeUses from '../components/FreeUses';
 import IconButton from '../components/IconButton';
 import LatestResult from '../components/LatestResult';
 import Loaded from '../components/Loaded';
@@ -73,6 +74,7 @@ export default function WatchDetail({ navigation, route }: ScreenProps<'WatchDet
               label={t('watch.addReading')}
               onPress={() => gate('reading', () => navigation.navigate('ManualReading', { watchId }))}
             />
+            <FreeUses feature="reading" />
             <LatestResult watchId={watchId} />
             <Section title={t('drift.title')}>
               <Loaded query={session}>{(current) => <SessionSummary session={current} />}</Loaded>

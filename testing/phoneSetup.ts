@@ -16,6 +16,7 @@ jest.mock('expo-print', () => jest.requireActual('./native/print'));
 jest.mock('expo-image-picker', () => jest.requireActual('./native/images'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./native/images'));
 jest.mock('react-native-webview', () => jest.requireActual('./native/webView'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@shopify/react-native-skia', () => jest.requireActual('./native/skia'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
