@@ -64,9 +64,11 @@ function createFormats({ language, tag, dateOrder, hour12 }: Conventions, t: Tra
     ? { hour: 'numeric', hourCycle: 'h12' }
     : { hour: '2-digit', hourCycle: 'h23' };
 
-  const decimalMark = numbers({}).format(1.5).includes(',') ? ',' : '.';
+  const decimalMark = numbers({}).format(1.5).charAt(1);
   const groupMark = /[.,]/.exec(numbers({}).format(1_000_000))?.[0] ?? '';
   const westernDigits = numbers({}).format(1) === '1';
+  const ownDigits = (text: string) =>
+    westernDigits ? text : text.replace(/\d/g, (digit) => numbers({}).format(Number(digit)));
 
   const rtl = isRightToLeft(language);
   /** Keeps a figure reading left to right inside right-to-left text. */
@@ -89,8 +91,7 @@ function createFormats({ language, tag, dateOrder, hour12 }: Conventions, t: Tra
     const text = { dmy, mdy: `${m}/${d}/${y}`, ymd: `${y}-${m}-${d}` }[dateOrder];
     if (westernDigits) return isolate(text);
     // Arabic-Indic dates are read from the right, like the words around them.
-    const digits = text.replace(/\d/g, (digit) => numbers({}).format(Number(digit)));
-    return digits.replace(/[-/]/g, '\u200f$&');
+    return ownDigits(text).replace(/[-/]/g, '\u200f$&');
   };
   const date = (moment: Moment) => dateInUtc(wallClock(moment));
   const time = (moment: Moment) => dateParts(moment, { ...hours, minute: '2-digit' });
@@ -128,7 +129,7 @@ function createFormats({ language, tag, dateOrder, hour12 }: Conventions, t: Tra
     /** A stored number as the text of a form field, which reads back as the same number. */
     entry(value: string | number | null | undefined) {
       const text = String(value ?? '').replace('.', decimalMark);
-      return text !== '' && 'problem' in parseDecimal(text, groupMark) ? `${text}0` : text;
+      return ownDigits(text !== '' && 'problem' in parseDecimal(text, groupMark) ? `${text}0` : text);
     },
     ago(moment: Moment, nowMs: number) {
       const age = nowMs - new Date(moment).getTime();

@@ -31,8 +31,14 @@ export function createTranslate(
   const rtl = isRightToLeft(language);
   const i18n = new I18n(translations, { locale: language, defaultLocale: 'en', enableFallback: true });
   i18n.pluralization.register('ar', withPluralRules({ pluralizer: ar, includeZero: false }));
+  /** A sentence's own numbers take the reader's digits too, unless they are part of a name such as UTF-8. */
+  const withOwnDigits = (sentence: string) =>
+    sentence.replace(/[\w:/@.-]+/g, (word) =>
+      /^\d+\.?$/.test(word) ? word.replace(/\d/g, (digit) => formatCount(Number(digit))) : word,
+    );
   // One pass over the sentence, so that a watch named "%{count}" or "$&" stays as typed.
-  i18n.interpolate = (_, sentence, values) => {
+  i18n.interpolate = (_, written, values) => {
+    const sentence = rtl ? withOwnDigits(written) : written;
     const text = sentence.replace(/%\{(\w+)\}/g, (placeholder, name: string) => {
       const value: unknown = values[name] ?? placeholder;
       if (typeof value === 'number') return formatCount(value);
