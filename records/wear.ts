@@ -1,4 +1,5 @@
 import { v5 as uuidFromName } from 'uuid';
+import type { WearEntry } from './shapes';
 import { shiftDay } from './time';
 
 export const WEAR_WINDOWS = [30, 90, 365] as const;
@@ -23,4 +24,16 @@ export function mergeNotes(notes: readonly (string | null | undefined)[]): strin
     if (!note || (merged && holds(merged, note))) return merged;
     return !merged || holds(note, merged) ? note : `${merged}\n${note}`;
   }, null);
+}
+
+export interface WearDay {
+  date: string;
+  note: string | null;
+}
+
+/** One for each date, in the entries' order. A backup written elsewhere may hold a date under several ids. */
+export function toWearDays(entries: readonly Pick<WearEntry, 'date' | 'note'>[]): WearDay[] {
+  const notes = new Map<string, string | null>();
+  for (const { date, note } of entries) notes.set(date, mergeNotes([notes.get(date), note]));
+  return Array.from(notes, ([date, note]) => ({ date, note }));
 }

@@ -1,8 +1,7 @@
-import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
-import Button from '../components/Button';
 import Choices from '../components/Choices';
 import Notice from '../components/Notice';
+import OpenSettingsButton from '../components/OpenSettingsButton';
 import Page from '../components/Page';
 import SwitchRow from '../components/SwitchRow';
 import Tip from '../components/Tip';
@@ -49,7 +48,7 @@ export default function Reminders() {
       <SwitchRow label={t('reminders.switch')} value={enabled} onChange={turn} />
       {blocked && (
         <Notice tone="warning" message={t('reminders.blocked')}>
-          <Button kind="outline" label={t('common.openSettings')} onPress={openSettings} />
+          <OpenSettingsButton kind="outline" />
         </Notice>
       )}
       {enabled && !blocked && (

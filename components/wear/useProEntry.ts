@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { appStore } from '../../context/appStore';
+import { confirmDelete } from '../../context/dialogs';
+import { useGate } from '../../context/useGate';
+import { useLeaveGuard } from '../../context/useLeaveGuard';
+import type { Transaction } from '../../db/transaction';
+
+/** A write for a form. It resolves to false if it refused, and the form should stay open. */
+type Change = (tx: Transaction) => Promise<unknown>;
+
+/** What the wear and service forms share: each write passes the gate, and then the form closes. */
+export function useProEntry(unsaved: boolean) {
+  const gate = useGate();
+  const navigation = useNavigation();
+  const release = useLeaveGuard(unsaved);
+
+  const save = (change: Change) =>
+    gate('wearAndService', async () => {
+      if ((await appStore().write(change)) === false) return;
+      release();
+      navigation.goBack();
+    });
+  const remove = async (question: string, change: Change) => (await confirmDelete(question)) && save(change);
+  return { save, remove };
+}

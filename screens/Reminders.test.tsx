@@ -1,0 +1,75 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { languageSetting } from '../context/locale';
+import { changeReminders, remindersSetting } from '../context/reminders';
+import { getSetting, saveSetting } from '../context/settings';
+import { scheduleNotification } from '../device/notifications';
+import { permission, resetNotifications, scheduled } from '../testing/native/notifications';
+import { openApp, tap } from '../testing/phoneApp';
+
+const SWITCH = 'Remind me to take a reading';
+const weekly = () =>
+  [...scheduled.values()]
+    .filter(({ trigger }) => trigger.type === 'weekly')
+    .map(({ trigger }) => `${trigger.weekday}@${trigger.hour}`)
+    .sort();
+
+beforeEach(resetNotifications);
+
+test('permission is asked on enabling, and each change leaves one reminder for each chosen day', async () => {
+  await openApp('Reminders');
+  await screen.findByText(SWITCH);
+  expect(permission.prompts).toBe(0);
+  await tap(SWITCH, 'switch');
+  await waitFor(() => expect(weekly()).toHaveLength(7));
+
+  for (const day of ['Sunday', 'Tuesday', 'Thursday', 'Saturday']) await tap(day, 'checkbox');
+  await tap(/^7:00\sAM$/, 'radio');
+  await waitFor(() => expect(weekly()).toEqual(['2@7', '4@7', '6@7']));
+
+  await tap('Back');
+  await tap('Settings', 'tab');
+  await screen.findByText(/^Mon · Wed · Fri at 7:00\sAM$/);
+});
+
+test('turning them off leaves other notifications alone', async () => {
+  await openApp('Reminders');
+  await tap(SWITCH, 'switch');
+  await screen.findByText('Monday');
+  await scheduleNotification({ id: 'other', title: '', body: '', at: new Date(Date.now() + 3_600_000) });
+  await tap(SWITCH, 'switch');
+  await waitFor(() => expect([...scheduled.keys()]).toEqual(['other']));
+});
+
+test('changes made at once all count', async () => {
+  await Promise.all([
+    changeReminders(() => ({ enabled: true })),
+    changeReminders(() => ({ days: [1] })),
+    changeReminders(() => ({ hour: 9 })),
+  ]);
+  expect(weekly()).toEqual(['2@9']);
+});
+
+test('a refusal is explained, and nothing is switched on', async () => {
+  permission.answer = 'denied';
+  await openApp('Reminders');
+  await tap(SWITCH, 'switch');
+  await screen.findByText(/Notifications are turned off/);
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  expect([getSetting(remindersSetting).enabled, scheduled.size]).toEqual([false, 0]);
+});
+
+test('a permission withdrawn later is explained too', async () => {
+  await changeReminders(() => ({ enabled: true }));
+  permission.status = 'denied';
+  await openApp('Reminders');
+  expect(await screen.findByText(/Notifications are turned off/)).toBeVisible();
+});
+
+test('a new language rewrites the reminders', async () => {
+  await openApp('Reminders');
+  await tap(SWITCH, 'switch');
+  await screen.findByText('Monday');
+  await act(() => saveSetting(languageSetting, 'de'));
+  const titles = () => [...scheduled.values()].map(({ content }) => content.title);
+  await waitFor(() => expect(titles()).toEqual(Array(7).fill('Zeit zum Ablesen')));
+});

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import Button from '../components/Button';
+import Choices from '../components/Choices';
+import FormField from '../components/FormField';
+import Page from '../components/Page';
+import { useProEntry } from '../components/wear/useProEntry';
+import { deviceCurrency, useLocale } from '../context/locale';
+import type { ScreenProps } from '../navigation/routes';
+import { SERVICE_KINDS } from '../records/shapes';
+import { toLocalDay } from '../records/time';
+import { serviceForm } from '../records/wearAndServiceForms';
+
+export default function ServiceEdit({ route }: ScreenProps<'ServiceEdit'>) {
+  const { watchId, stored } = route.params;
+  const { t, format } = useLocale();
+  const [today] = useState(() => toLocalDay(Date.now()));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(serviceForm(format.groupMark)),
+    defaultValues: {
+      date: stored?.date ?? today,
+      kind: stored?.kind ?? 'service',
+      provider: stored?.provider ?? '',
+      cost: format.entry(stored?.cost),
+      currency: stored?.currency ?? (stored?.cost ? '' : deviceCurrency()),
+      notes: stored?.notes ?? '',
+    },
+  });
+  const entry = useProEntry(formState.isDirty);
+
+  const save = handleSubmit((entered) => {
+    const currency = entered.cost === null ? null : entered.currency;
+    return entry.save((tx) => tx.save('serviceEntry', { ...entered, currency, watchId }, stored?.id));
+  });
+
+  return (
+    <Page
+      title={t(stored ? 'service.edit' : 'service.add')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Choices
+            label={t('service.kind')}
+            options={SERVICE_KINDS.map((value) => ({ value, label: t(`serviceKinds.${value}`) }))}
+            value={field.value}
+            onChoose={field.onChange}
+          />
+        )}
+      />
+      <FormField day control={control} name="date" label={t('fields.date')} />
+      <FormField control={control} name="provider" label={t('service.provider')} autoCapitalize="words" />
+      <FormField control={control} name="cost" label={t('service.cost')} inputMode="decimal" />
+      <FormField
+        control={control}
+        name="currency"
+        label={t('fields.currency')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField multiline control={control} name="notes" label={t('fields.notes')} />
+      {stored && (
+        <Button
+          kind="danger"
+          label={t('common.delete')}
+          onPress={() => entry.remove(t('service.deleteTitle'), (tx) => tx.remove([stored.id]))}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { appStore } from '../context/appStore';
+import { listRecords } from '../db/records';
+import { saveWearDay } from '../db/wear';
+import { fromLocalDay, shiftDay, toLocalDay } from '../records/time';
+import { grantPro, revokePro } from '../testing/membership';
+import { openApp, seedWatch, tap, type } from '../testing/phoneApp';
+
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
+
+const daysAgo = (days) => shiftDay(toLocalDay(Date.now()), -days);
+const stored = (recordType) => appStore().read((db) => listRecords(db, recordType, watchId));
+const expectDaysWorn = (count) =>
+  waitFor(() => expect(within(screen.getByTestId('days-worn')).getByText(String(count))).toBeTruthy());
+
+let watchId;
+
+async function open(...loggedDaysAgo) {
+  await grantPro();
+  watchId = await seedWatch();
+  for (const days of loggedDaysAgo)
+    await appStore().write((tx) => saveWearDay(tx, watchId, { date: daysAgo(days), note: `Note ${days}` }));
+  await openApp('WearAndService', { watchId });
+}
+
+async function pickDate(day) {
+  await tap(/^Date: /);
+  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, fromLocalDay(day)));
+}
+
+test('adding wear logs today, and each window counts its own days', async () => {
+  await open(5, 60);
+  await tap('Add wear');
+  await tap('Save');
+  await expectDaysWorn(2);
+  expect(screen.getAllByLabelText(/: not logged$/)).toHaveLength(28);
+  await tap('90 days', 'radio');
+  await expectDaysWorn(3);
+});
+
+test('moving an entry onto a logged day says so, and keeps both notes', async () => {
+  await open(1, 2);
+  await tap(/Note 2/);
+  await pickDate(daysAgo(1));
+  await screen.findByText(/already logged/);
+  await tap('Save');
+  await expectDaysWorn(1);
+  expect(await stored('wearEntry')).toMatchObject([{ date: daysAgo(1), note: 'Note 1\nNote 2' }]);
+});
+
+test('a service is added, edited and deleted', async () => {
+  await open();
+  await tap('Add service');
+  await tap('Repair', 'radio');
+  await type('Cost', 'a lot');
+  await tap('Save');
+  await screen.findByText('Enter a number.');
+  await type('Cost', '120,5');
+  await tap('Save');
+  await screen.findByText('Total in USD');
+  expect(await stored('serviceEntry')).toMatchObject([{ kind: 'repair', cost: '120.5', currency: 'USD' }]);
+
+  await tap(/Repair/);
+  await type('Cost', '');
+  await tap('Save');
+  await waitFor(async () =>
+    expect(await stored('serviceEntry')).toMatchObject([{ cost: null, currency: null }]),
+  );
+
+  await tap(/Repair/);
+  await tap('Delete');
+  await screen.findByText('Delete this service record?');
+  await tap('Delete');
+  await screen.findByText('No service recorded yet.');
+});
+
+test('once Pro has ended, saving opens the paywall and writes nothing', async () => {
+  await open();
+  await tap('Add wear');
+  await revokePro();
+  await tap('Save');
+  await screen.findByLabelText('Plans');
+  expect(await stored('wearEntry')).toEqual([]);
+});

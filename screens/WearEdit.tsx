@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import Button from '../components/Button';
+import FormField from '../components/FormField';
+import Page from '../components/Page';
+import { useProEntry } from '../components/wear/useProEntry';
+import { useLocale } from '../context/locale';
+import { useRecords } from '../context/useRecords';
+import { deleteWearDay, getWearDay, saveWearDay } from '../db/wear';
+import type { ScreenProps } from '../navigation/routes';
+import { toLocalDay } from '../records/time';
+import { wearForm } from '../records/wearAndServiceForms';
+
+export default function WearEdit({ route }: ScreenProps<'WearEdit'>) {
+  const { watchId, stored } = route.params;
+  const { t, format } = useLocale();
+  const [today] = useState(() => toLocalDay(Date.now()));
+  // After a flight west, a day that is already logged can lie ahead.
+  const lastDay = stored && stored.date > today ? stored.date : today;
+  const { control, handleSubmit, formState, setError } = useForm({
+    resolver: zodResolver(wearForm(format.groupMark, lastDay)),
+    defaultValues: { date: stored?.date ?? today, note: stored?.note ?? '' },
+  });
+  const entry = useProEntry(formState.isDirty);
+
+  const date = useWatch({ control, name: 'date' });
+  const other = useRecords(['wearDay', watchId, date], async (db) =>
+    date === '' ? null : getWearDay(db, watchId, date),
+  );
+  const merges = Boolean(other.data) && date !== stored?.date && !formState.isSubmitting;
+
+  const save = handleSubmit((day) =>
+    entry.save(async (tx) => {
+      const outcome = await saveWearDay(tx, watchId, day, stored?.date);
+      if (outcome !== 'saved') setError('note', { message: outcome });
+      return outcome === 'saved';
+    }),
+  );
+
+  return (
+    <Page
+      title={t(stored ? 'wear.edit' : 'wear.add')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <FormField
+        day
+        control={control}
+        name="date"
+        label={t('fields.date')}
+        maxDay={lastDay}
+        hint={merges ? t('wear.alreadyLogged') : undefined}
+      />
+      <FormField multiline control={control} name="note" label={t('fields.note')} />
+      {stored && (
+        <Button
+          kind="danger"
+          label={t('common.delete')}
+          onPress={() => entry.remove(t('wear.deleteTitle'), (tx) => deleteWearDay(tx, watchId, stored.date))}
+        />
+      )}
+    </Page>
+  );
+}
