@@ -1,17 +1,12 @@
-import { createTranslate } from '../utils/translate';
 import { expectAccessible } from './access';
 import { expect, heading, openApp, openTab, tap, test } from './app';
+import { LOOKS } from './looks';
 
-for (const [locale, colorScheme] of [
-  ['en-US', 'light'],
-  ['de-DE', 'dark'],
-  ['ar-SA', 'light'],
-]) {
-  test.describe(`${locale}, ${colorScheme}`, () => {
-    test.use({ locale, colorScheme });
+for (const { name, options, t } of LOOKS) {
+  test.describe(name, () => {
+    test.use(options);
 
     test('the membership screens are accessible', async ({ page }) => {
-      const t = createTranslate(locale.slice(0, 2));
       const row = (key) => new RegExp(`^${t(key)}`);
       const inspect = async (title) => {
         await expect(heading(page, t(title))).toBeVisible();
