@@ -1,1 +1,25 @@
-export async function startSync(): Promise<void> {}
+import { AppState } from 'react-native';
+import { accountSetting } from '../db/syncState';
+import { onNetworkChange } from '../device/network';
+import { appStore } from './appStore';
+import { getSetting, useStoredSettings } from './settings';
+import { schedule, syncClient } from './sync';
+
+/** Syncs by itself for as long as the owner is signed in and the app is in front. */
+export async function startSync(): Promise<void> {
+  await syncClient().tidy();
+
+  let awake = false;
+  function follow() {
+    const wanted = getSetting(accountSetting)?.state === 'signedIn' && AppState.currentState !== 'background';
+    if (wanted === awake) return;
+    awake = wanted;
+    if (awake) schedule.wake();
+    else schedule.sleep();
+  }
+  useStoredSettings.subscribe(follow);
+  AppState.addEventListener('change', follow);
+  onNetworkChange((online) => online && awake && schedule.wake());
+  appStore().subscribe((changed) => changed.has('pending') && schedule.edited());
+  follow();
+}

@@ -58,7 +58,8 @@ export async function sweepPhotoFiles(store: Store, files: PhotoFiles): Promise<
   if (present.length === 0) return;
   const kept = await store.write(async (tx) => {
     await tx.run(
-      `DELETE FROM photoFiles WHERE EXISTS (SELECT 1 FROM records WHERE id = photoFiles.id AND deleted = 1 AND updatedAt < ?)`,
+      `DELETE FROM photoFiles WHERE EXISTS (SELECT 1 FROM records WHERE id = photoFiles.id AND deleted = 1 AND updatedAt < ?)
+       AND id NOT IN (SELECT id FROM displaced)`,
       [toInstant(tx.sources.now() - DELETED_PHOTO_DAYS * DAY_MS)],
     );
     const rows = await tx.all<{ localPath: string }>('SELECT localPath FROM photoFiles');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineSetting, readSetting } from './settings';
-import { count, type Reader } from './sql';
+import { count, first, type Reader } from './sql';
 import { countPhotosToUpload } from './syncPhotos';
 import { hasPendingRecords, Pending } from './syncRecords';
 import type { Transaction } from './transaction';
@@ -37,13 +37,26 @@ export interface SyncState {
   lastConfirmedAt: number | null;
 }
 
+const NEVER_SYNCED: SyncState = {
+  since: null,
+  seen: null,
+  clockOffsetMs: 0,
+  clockCheckedAt: null,
+  waitingSince: null,
+  lastConfirmedAt: null,
+};
+
 export async function readSyncState(reader: Reader): Promise<SyncState> {
-  return (await reader.all<SyncState>('SELECT * FROM syncState'))[0] as SyncState;
+  return (await first<SyncState>(reader, 'SELECT * FROM syncState')) ?? NEVER_SYNCED;
 }
 
 export function writeSyncState(tx: Transaction, change: Partial<SyncState>): Promise<void> {
-  const columns = Object.keys(change).map((column) => `${column} = ?`);
-  return tx.run(`UPDATE syncState SET ${columns.join(', ')}`, Object.values(change));
+  const columns = Object.keys(change);
+  return tx.run(
+    `INSERT INTO syncState (rowid, ${columns.join(', ')}) VALUES (1${', ?'.repeat(columns.length)})
+     ON CONFLICT DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(', ')}`,
+    Object.values(change),
+  );
 }
 
 export function noteStamp(tx: Transaction, stamp: number): Promise<void> {

@@ -7,6 +7,7 @@ import ListPage from '../components/ListPage';
 import Loaded from '../components/Loaded';
 import { layout } from '../components/metrics';
 import SearchField from '../components/SearchField';
+import SyncNotices from '../components/sync/SyncNotices';
 import WatchRow from '../components/WatchRow';
 import { useLocale } from '../context/locale';
 import { useGate } from '../context/useGate';
@@ -39,6 +40,7 @@ export default function Collection({ navigation }: ScreenProps<'Collection'>) {
               onPress={() => gate('csvImport', () => navigation.navigate('CsvImport'))}
             />
           </View>
+          <SyncNotices />
           {(searching || Boolean(query.data?.length)) && <SearchField value={search} onChange={setSearch} />}
           <Loaded query={query} />
         </>

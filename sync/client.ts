@@ -69,7 +69,7 @@ export class SyncClient {
   tidy(): Promise<void> {
     return this.inTurn(async () => {
       await this.device.store.write(expireDisplaced);
-      await this.credentials();
+      await this.credentials().catch(toFailure);
     });
   }
 
@@ -134,7 +134,8 @@ export class SyncClient {
   /** Works offline too. Records stay on the device, and unsent ones go up at the next sign-in. */
   signOut(): Promise<void> {
     return this.changeAccount(async () => {
-      const credentials = await this.credentials();
+      // Signing out is the way out of a token that the keystore can no longer decrypt.
+      const credentials = await this.credentials().catch(() => null);
       await this.device.store.write((tx) => setAccountState(tx, 'signedOut'));
       await this.device.secrets.remove();
       if (credentials) this.revoke(credentials);

@@ -6,7 +6,7 @@ import { getLocalVersions } from '../db/syncRecords';
 import type { Transaction } from '../db/transaction';
 import { deleteWatch } from '../db/watches';
 import { parentIds } from '../records/lineage';
-import { isRecordType, shapes, type RecordVersion } from '../records/shapes';
+import { isReadable, isRecordType, shapes, type RecordVersion } from '../records/shapes';
 
 /** Something that the owner did on this device, and that another device overrode. */
 export interface LostEdit {
@@ -46,7 +46,7 @@ async function describe(reader: Reader, lost: LostVersion, versions: RecordVersi
     type: (stored.get(topic) ?? version).type,
     watchName: typeof watch?.data.name === 'string' ? watch.data.name : null,
     versions,
-    differences: cause === 'changed' && current ? differences(version, current) : [],
+    differences: cause === 'changed' && current && isReadable(current) ? differences(version, current) : [],
   };
 }
 

@@ -37,14 +37,12 @@ class Device {
   intercept = null;
   /** The app is killed after this many more steps on the database, the files or the network. */
   stepsToLive = Infinity;
-  database = new Database(':memory:');
-  connection = nodeConnection(this.database);
   disk = memoryPhotoFiles();
   secrets = memorySecrets();
   calls = [];
 
-  constructor(world) {
-    this.world = world;
+  constructor(world, database = new Database(':memory:'), connection = nodeConnection(database)) {
+    Object.assign(this, { world, database, connection });
   }
 
   /** Starts the app anew. Only what was committed is left of the last run. */
@@ -114,6 +112,8 @@ class Device {
 export async function createWorld(serverOptions = {}) {
   let ids = 0;
   const devices = [];
+  /** Emptied databases are used again, because preparing their statements is most of what a new one costs. */
+  const spares = [];
   const world = {
     now: START,
     newId: () =>
@@ -123,7 +123,7 @@ export async function createWorld(serverOptions = {}) {
         .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
 
     async addDevice({ signedIn = true, ...settings } = {}) {
-      const device = await Object.assign(new Device(world), settings).launch();
+      const device = await Object.assign(new Device(world, ...(spares.pop() ?? [])), settings).launch();
       devices.push(device);
       if (signedIn) await device.signIn();
       return device;
@@ -131,7 +131,12 @@ export async function createWorld(serverOptions = {}) {
 
     /** Back to an empty server and no devices. */
     reset() {
-      for (const { database } of devices.splice(0)) database.close();
+      for (const { database, connection } of devices.splice(0)) {
+        if (database.inTransaction) database.exec('ROLLBACK');
+        const tables = database.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck().all();
+        database.exec(tables.map((name) => `DELETE FROM ${name};`).join(''));
+        spares.push([database, connection]);
+      }
       world.server.reset();
       world.now = START;
       ids = 0;
