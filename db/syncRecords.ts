@@ -1,4 +1,4 @@
-import { lastEdit, type TrackedVersion } from '../records/lineage';
+import { EDIT_ID_LENGTH, lastEdit, type TrackedVersion } from '../records/lineage';
 import { chunks } from '../utils/chunks';
 import { ROW_COLUMNS, toRow, toVersion, type VersionRow } from './rows';
 import { count, type Reader } from './sql';
@@ -93,6 +93,9 @@ export const markInDoubt = (tx: Transaction, versions: readonly TrackedVersion[]
 
 export const markRefused = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>
   updateUnchanged(tx, versions, 'refused = pending > 0');
+
+export const markOwn = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>
+  updateUnchanged(tx, versions, `ownEdit = substr(edits, 1, ${EDIT_ID_LENGTH})`);
 
 /** Has the next correction stamp these anew, whatever they replaced. */
 export const markForRestamp = (tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> =>

@@ -3,6 +3,7 @@ import {
   getLocalVersions,
   markConfirmed,
   markInDoubt,
+  markOwn,
   Pending,
   putTracked,
   type LocalVersion,
@@ -27,10 +28,9 @@ function holdsOwnersWork(mine: TrackedVersion, winner: TrackedVersion): boolean 
   return mine.type !== 'photo' && mine.type !== 'session';
 }
 
-/** An edit is lost, acknowledged or not, when it gives way to a version whose author had not seen it. */
-function isLost(mine: LocalVersion, winner: TrackedVersion): boolean {
-  return mine.own && !includesEdit(winner, lastEdit(mine)) && holdsOwnersWork(mine, winner);
-}
+/** Whether the owner's edit, acknowledged or not, gives way to a version whose author had not seen it. */
+const isOverridden = (mine: LocalVersion, winner: TrackedVersion): boolean =>
+  mine.own && !includesEdit(winner, lastEdit(mine));
 
 export interface Replacement {
   mine?: LocalVersion;
@@ -47,15 +47,20 @@ export async function replaceVersions(
     mine && !mine.deleted && winner.deleted ? mine : [],
   );
   const lost = replacements.flatMap(({ mine, winner }) => {
-    if (!mine || !isLost(mine, winner)) return [];
+    if (!mine || !isOverridden(mine, winner) || !holdsOwnersWork(mine, winner)) return [];
     const topic = winner.deleted ? (winner.deletedWith?.id ?? mine.id) : `${mine.id} ${lastEdit(mine)}`;
     return { topic, watchId: watchIdOf(mine) ?? watchIdOf(winner), version: mine };
   });
+  // The same content may come from a restore that nobody answers for, so this device goes on watching over it.
+  const adopted = replacements.flatMap(({ mine, winner }) =>
+    mine && isOverridden(mine, winner) && sameContent(mine, winner) ? winner : [],
+  );
   await putTracked(
     tx,
     replacements.map(({ winner }) => winner),
     { pending },
   );
+  await markOwn(tx, adopted);
   await keepDisplaced(tx, displaced);
   await keepLost(tx, lost);
 }
@@ -80,7 +85,7 @@ export async function mergeRecords(tx: Transaction, records: readonly WireRecord
     if (!mine) replacements.push({ winner: theirs });
     else if (compareVersions(theirs, mine) === 0) {
       // A version restored from a backup lacks the history that the server's copy has.
-      if (theirs.edits !== mine.edits) replacements.push({ winner: theirs });
+      if (theirs.edits !== mine.edits) replacements.push({ mine, winner: theirs });
       else if (mine.pending === Pending.inDoubt) found.push(mine);
     } else if (compareVersions(record, toWire(mine)) > 0) replacements.push({ mine, winner: theirs });
     else if (mine.pending === Pending.no) newerHere.push(mine);

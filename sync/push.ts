@@ -30,9 +30,9 @@ async function takeReply(round: Round, sent: LocalVersion[], reply: PushReply, r
   for (const { id } of early) restamped.add(id);
   const again = new Set([...early, ...sent.filter(({ id }) => answered && reasons.get(id) === 'retry')]);
   const left = sent.filter((version) => !stored.has(version.id) && !again.has(version));
+  const superseded = new Set(reply.superseded.map(({ id }) => id));
   for (const { id } of left) {
-    if (reasons.has(id))
-      round.problems.push(reasons.get(id) === 'account_full' ? 'accountFull' : 'recordRefused');
+    if (!superseded.has(id)) round.problems.push(reasons.get(id) === 'account_full' ? 'accountFull' : 'recordRefused');
   }
 
   await round.store.writeQuietly(async (tx) => {

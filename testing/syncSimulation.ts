@@ -10,7 +10,7 @@ import { wearEntryId } from '../records/wear';
 import { dismissLostEdit, putBack } from '../sync/lostEdits';
 import { backUp, restoreFrom } from './backup';
 import { addReadingOn, watchFields } from './store';
-import { jpeg, syncAll } from './syncWorld';
+import { breakConnection, jpeg, syncAll } from './syncWorld';
 
 const YEAR_MS = 365 * DAY_MS;
 const SKEWS = [0, 0, YEAR_MS, -YEAR_MS, 7 * MINUTE_MS, -7 * MINUTE_MS];
@@ -127,14 +127,13 @@ async function disturbedSync(device, { n }, disturb) {
   device.intercept = null;
 }
 
-const lose = () => Promise.reject(new Error('The connection broke.'));
 const rollBack = (_device, { n }, { world, snapshots }) =>
   snapshots.length > 0 && world.server.restore(choose(snapshots, n));
 
 /** What happens to a device, its network or the server. */
 const EVENTS = {
   sync: [22, sync],
-  lostReply: [5, (device, step) => disturbedSync(device, step, (deliver) => deliver().then(lose))],
+  lostReply: [5, (device, step) => disturbedSync(device, step, (deliver) => deliver().then(breakConnection))],
   serverError: [1, (device, step) => disturbedSync(device, step, async () => ({ status: 503 }))],
   editDuringCall: [
     4,

@@ -3,10 +3,12 @@ import Database from 'better-sqlite3';
 import { createHash } from 'node:crypto';
 import { nodeConnection } from '../db/nodeConnection';
 import { Store } from '../db/store';
+import { saveWatch } from '../db/watches';
 import { SyncClient } from '../sync/client';
 import { listLostEdits } from '../sync/lostEdits';
 import { readStatus } from '../sync/status';
-import { memoryPhotoFiles, START } from './store';
+import { addWatch } from './backup';
+import { memoryPhotoFiles, START, watchFields } from './store';
 import { createTestServer } from './testServer';
 
 export const SERVER = 'https://sync.test';
@@ -93,12 +95,18 @@ class Device {
     );
   }
 
+  /** Answers calls that start with `prefix` through `answer(deliver, request)`, until `intercept` is set anew. */
+  on(prefix, answer) {
+    this.intercept = (call, deliver, request) => (call.startsWith(prefix) ? answer(deliver, request) : deliver());
+  }
+
   /** An edit by the owner, ten seconds after whatever came before. */
   write(change) {
     this.world.now += 10_000;
     return this.store.write(change);
   }
 
+  rename = (id, name) => this.write((tx) => saveWatch(tx, watchFields({ name }), id));
   read = (query) => this.store.read(query);
   sync = (options) => this.client.sync(options);
   status = () => this.read((db) => readStatus(db, this.store.sources.now(), this.client.activity.problem));
@@ -129,6 +137,20 @@ export async function createWorld(serverOptions = {}) {
       return device;
     },
 
+    /** Two devices that share a watch named Diver, with what `addWatch` takes. */
+    async pair(content) {
+      const [a, b] = [await world.addDevice(), await world.addDevice()];
+      const watch = await addWatch(a, 'Diver', content);
+      await syncAll(a, b);
+      return { a, b, ...watch };
+    },
+
+    /** Calls the server as another kind of client would. */
+    async call(method, url, body, email = EMAIL) {
+      const headers = { authorization: `Bearer ${(await world.server.signIn(email)).token}` };
+      return (await world.server.app.inject({ method, url, body, headers })).json();
+    },
+
     /** Back to an empty server and no devices. */
     reset() {
       for (const { database, connection } of devices.splice(0)) {
@@ -145,6 +167,16 @@ export async function createWorld(serverOptions = {}) {
   world.server = await createTestServer({ now: () => world.now, ...serverOptions });
   return world;
 }
+
+/** Gives a test file its world, emptied before each test. */
+export function worldForEachTest(receive, serverOptions) {
+  let world;
+  beforeAll(async () => receive((world = await createWorld(serverOptions))));
+  beforeEach(() => world.reset());
+  afterAll(() => world.server.close());
+}
+
+export const breakConnection = () => Promise.reject(new Error('The connection broke.'));
 
 /** Syncs the devices in turn until a whole turn uploads nothing. Throws if a round fails, or if they never come to rest. */
 export async function syncAll(...devices) {

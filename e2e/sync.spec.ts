@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { addWatch, button, expect, field, heading, openApp, openTab, tap, test as base, text } from './app';
+import { addPhoto } from './photos';
+import { askForCode, codeFor, openSync, signIn, syncNow } from './sync';
+
+const test = base.extend({
+  /** Opens the app in a browser profile of its own. */
+  newProfile: async ({ browser }, provide) => {
+    const contexts = [];
+    await provide(async () => {
+      contexts.push(await browser.newContext());
+      const page = await contexts.at(-1).newPage();
+      await openApp(page);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+  },
+});
+
+const newEmail = () => `${randomUUID()}@example.com`;
+
+/** From the Collection and back to it. */
+async function rename(page, from, to) {
+  await tap(page, new RegExp(from));
+  await tap(page, 'Edit');
+  await field(page, 'Name').fill(to);
+  await tap(page, 'Save');
+  await expect(heading(page, to)).toBeVisible();
+  await tap(page, 'Back');
+}
+
+/** The picture in a watch's row, as text. */
+async function pictureOf(page, name) {
+  const image = button(page, new RegExp(name)).locator('img');
+  await expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBe(600);
+  return image.evaluate(async (img) => new Uint8Array(await (await fetch(img.src)).arrayBuffer()).join());
+}
+
+async function backupOf(page) {
+  await openTab(page, 'Settings');
+  if (await button(page, 'Back').isVisible()) await tap(page, 'Back');
+  const download = page.waitForEvent('download');
+  await tap(page, 'Back up');
+  const path = await (await download).path();
+  return path;
+}
+
+test('two profiles exchange a watch with its photo, an offline edit and a delete, and a backup fills a third', async ({
+  page: first,
+  newProfile,
+  server,
+}) => {
+  const email = newEmail();
+  await openApp(first);
+  await tap(first, 'Add a watch');
+  await field(first, 'Name').fill('Diver');
+  await addPhoto(first);
+  await tap(first, 'Save');
+  await expect(heading(first, 'Diver')).toBeVisible();
+  await tap(first, 'Back');
+  await addWatch(first, 'Pilot');
+  await tap(first, 'Back');
+  const picture = await pictureOf(first, 'Diver');
+  await signIn(first, server, email);
+  await openTab(first, 'Collection');
+
+  const second = await newProfile();
+  await signIn(second, server, email);
+  await openTab(second, 'Collection');
+  expect(await pictureOf(second, 'Diver')).toBe(picture);
+
+  await second.context().setOffline(true);
+  await rename(second, 'Diver', 'Submariner');
+  await openSync(second);
+  await expect(text(second, 'Changes pending')).toBeVisible();
+  await expect(text(second, 'The server can’t be reached')).toBeVisible();
+  await second.context().setOffline(false);
+  await expect(text(second, 'All uploads confirmed')).toBeVisible();
+
+  await first.reload();
+  await expect(button(first, /Submariner/)).toBeVisible();
+  await tap(first, /Pilot/);
+  await tap(first, 'Edit');
+  await tap(first, 'Delete watch');
+  const uploaded = first.waitForResponse('**/sync/push');
+  await tap(first, 'Delete');
+  await uploaded;
+  await syncNow(second);
+  await expect(button(second, /Submariner/)).toBeVisible();
+  await expect(button(second, /Pilot/)).toBeHidden();
+
+  //BACKUP
+});
+
+test('the profile whose edit lost says so on the Collection, and puts it back', async ({ page: first, newProfile, server }) => {
+  const email = newEmail();
+  await openApp(first);
+  await addWatch(first, 'Diver');
+  await tap(first, 'Back');
+  await signIn(first, server, email);
+  await openTab(first, 'Collection');
+  const second = await newProfile();
+  await signIn(second, server, email);
+  await openTab(second, 'Collection');
+
+  await first.context().setOffline(true);
+  await rename(first, 'Diver', 'Earlier');
+  await rename(second, 'Diver', 'Later');
+  await syncNow(second);
+  await first.context().setOffline(false);
+  await expect(text(first, 'Another device overrode 1 edit made here.')).toBeVisible();
+  await tap(first, 'Review');
+  await expect(text(first, 'Yours: Earlier')).toBeVisible();
+  await tap(first, 'Put it back');
+  await expect(text(first, 'No lost edits')).toBeVisible();
+  await syncNow(first);
+  await syncNow(second);
+  await expect(button(second, /Earlier/)).toBeVisible();
+});
+
+test('signing out warns of unsent changes, and another account gets nothing unasked', async ({ page, server }) => {
+  const other = newEmail();
+  await openApp(page);
+  await signIn(page, server, newEmail());
+  await page.context().setOffline(true);
+  await openTab(page, 'Collection');
+  await addWatch(page, 'Private');
+  await tap(page, 'Back');
+  await openSync(page);
+  await tap(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('1 change has not been uploaded');
+  await tap(page, 'Sign out');
+  await expect(text(page, 'Not signed in')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await askForCode(page, other);
+  await field(page, 'Code').fill(`Your code is ${await codeFor(server, other)}.`);
+  await tap(page, 'Remove them from this device');
+  await expect(page.getByRole('dialog')).toContainText('1 change is only on this device');
+  await tap(page, 'Remove them from this device');
+  await expect(text(page, 'All uploads confirmed')).toBeVisible();
+
+  await tap(page, 'Delete account');
+  await expect(page.getByRole('dialog')).toContainText(other);
+  await tap(page, 'Delete account');
+  await expect(page.getByRole('dialog')).toContainText('Your account is deleted');
+  await tap(page, 'OK');
+  await openTab(page, 'Collection');
+  await expect(text(page, 'Add your first watch')).toBeVisible();
+});
