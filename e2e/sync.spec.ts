@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addWatch, button, expect, field, heading, openApp, openTab, tap, test as base, text } from './app';
+import { contentsOf, downloadBackup, pickBackup } from './backups';
 import { addPhoto } from './photos';
 import { askForCode, codeFor, openSync, signIn, syncNow } from './sync';
 
@@ -34,15 +35,6 @@ async function pictureOf(page, name) {
   const image = button(page, new RegExp(name)).locator('img');
   await expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBe(600);
   return image.evaluate(async (img) => new Uint8Array(await (await fetch(img.src)).arrayBuffer()).join());
-}
-
-async function backupOf(page) {
-  await openTab(page, 'Settings');
-  if (await button(page, 'Back').isVisible()) await tap(page, 'Back');
-  const download = page.waitForEvent('download');
-  await tap(page, 'Back up');
-  const path = await (await download).path();
-  return path;
 }
 
 test('two profiles exchange a watch with its photo, an offline edit and a delete, and a backup fills a third', async ({
@@ -89,10 +81,24 @@ test('two profiles exchange a watch with its photo, an offline edit and a delete
   await expect(button(second, /Submariner/)).toBeVisible();
   await expect(button(second, /Pilot/)).toBeHidden();
 
-  //BACKUP
+  await openSync(second);
+  await tap(second, 'Back');
+  const backup = await downloadBackup(second);
+  const third = await newProfile();
+  await openTab(third, 'Settings');
+  await pickBackup(third, backup);
+  await tap(third, 'Merge into my collection');
+  await tap(third, 'Done');
+  await third.reload();
+  expect(await pictureOf(third, 'Submariner')).toBe(picture);
+  expect(contentsOf(await downloadBackup(third))).toEqual(contentsOf(await downloadBackup(first)));
 });
 
-test('the profile whose edit lost says so on the Collection, and puts it back', async ({ page: first, newProfile, server }) => {
+test('the profile whose edit lost says so on the Collection, and puts it back', async ({
+  page: first,
+  newProfile,
+  server,
+}) => {
   const email = newEmail();
   await openApp(first);
   await addWatch(first, 'Diver');
@@ -118,7 +124,10 @@ test('the profile whose edit lost says so on the Collection, and puts it back', 
   await expect(button(second, /Earlier/)).toBeVisible();
 });
 
-test('signing out warns of unsent changes, and another account gets nothing unasked', async ({ page, server }) => {
+test('signing out warns of unsent changes, and another account gets nothing unasked', async ({
+  page,
+  server,
+}) => {
   const other = newEmail();
   await openApp(page);
   await signIn(page, server, newEmail());

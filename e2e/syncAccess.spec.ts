@@ -13,7 +13,6 @@ for (const { name, options, t } of LOOKS) {
       const check = async (key) => {
         await expect(text(page, t(key)).first()).toBeVisible();
         await expectAccessible(page);
-        if (process.env.SHOTS) await page.screenshot({ path: `/tmp/syncscratch/${name}-${key}.png` }); //SHOT
       };
       await openApp(page, { ads: t('onboarding.ads.decline') });
       await tap(page, t('collection.add'));
@@ -43,7 +42,10 @@ for (const { name, options, t } of LOOKS) {
       const headers = { authorization: `Bearer ${token}` };
       const [watch] = (await (await request.get('/sync', { headers })).json()).records;
       const data = { ...watch.data, name: 'Seamaster', liftAngleDeg: 38.5, $sync: undefined };
-      await request.post('/sync/push', { headers, data: { records: [{ ...watch, updatedAt: new Date(), data }] } });
+      await request.post('/sync/push', {
+        headers,
+        data: { records: [{ ...watch, updatedAt: new Date(), data }] },
+      });
       await tap(page, t('sync.now'));
       await check('lostEdits.review');
       await openTab(page, t('tabs.collection'));

@@ -24,7 +24,10 @@ test('with no account nothing is sent, and local records join the first account'
 
 test('a wrong code is told apart from a lapsed sign-in, and changes nothing', async () => {
   const { a } = await world.pair();
-  const outcome = await a.client.signIn({ server: SERVER, email: OTHER, code: '000000' }, async () => 'clear');
+  const outcome = await a.client.signIn(
+    { server: SERVER, email: OTHER, code: '000000' },
+    async () => 'clear',
+  );
   expect(outcome).toMatchObject({ ok: false, problem: 'invalidCode' });
   expect(await a.status()).toMatchObject({ state: 'ok', account: { email: EMAIL } });
 });
@@ -32,7 +35,9 @@ test('a wrong code is told apart from a lapsed sign-in, and changes nothing', as
 test('signing out revokes the token, and keeps unsent changes for the next sign-in', async () => {
   const { a, b, id } = await world.pair();
   await a.rename(id, 'Unsent');
-  const revoked = new Promise((resolve) => a.on('POST /auth/signout', (deliver) => deliver().finally(resolve)));
+  const revoked = new Promise((resolve) =>
+    a.on('POST /auth/signout', (deliver) => deliver().finally(resolve)),
+  );
   const headers = { authorization: `Bearer ${await tokenOf(a)}` };
   await a.client.signOut();
   await revoked;
@@ -103,9 +108,14 @@ test('a page that was on its way during a change of account does not reach the n
     const page = await deliver();
     const asked = new Promise((resolve) => {
       const code = () => world.server.codeFor(OTHER);
-      switched = a.client.mailCode(SERVER, OTHER).then(() =>
-        a.client.signIn({ server: SERVER, email: OTHER, code: code() }, async () => (setImmediate(resolve), 'clear')),
-      );
+      switched = a.client
+        .mailCode(SERVER, OTHER)
+        .then(() =>
+          a.client.signIn(
+            { server: SERVER, email: OTHER, code: code() },
+            async () => (setImmediate(resolve), 'clear'),
+          ),
+        );
     });
     return asked.then(() => page);
   });
@@ -128,7 +138,11 @@ test('a token goes only to the server that gave it', async () => {
 test('a 401 asks for sign-in, wipes nothing and stops the calls', async () => {
   const { a, b, id } = await world.pair();
   await a.rename(id, 'Unsent');
-  await world.server.app.inject({ method: 'POST', url: '/auth/signout', headers: { authorization: `Bearer ${await tokenOf(a)}` } });
+  await world.server.app.inject({
+    method: 'POST',
+    url: '/auth/signout',
+    headers: { authorization: `Bearer ${await tokenOf(a)}` },
+  });
   await a.sync();
   expect(await a.status()).toMatchObject({ state: 'signInNeeded', pendingRecords: 1 });
   a.calls.length = 0;

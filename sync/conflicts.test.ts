@@ -16,7 +16,9 @@ worldForEachTest((made) => (world = made));
 async function agree(first, ...others) {
   await syncAll(first, ...others);
   for (const other of others) expect(await versionsOf(other)).toEqual(await versionsOf(first));
-  return Object.values(await collectionOf(first)).map(({ type }) => type).sort();
+  return Object.values(await collectionOf(first))
+    .map(({ type }) => type)
+    .sort();
 }
 
 const putFirstBack = async (device) => {
@@ -43,7 +45,11 @@ describe.each([
     expect(await watchNamesOf(a)).toEqual(['Later']);
     expect(await b.lostEdits()).toEqual([]);
     expect(await a.lostEdits()).toMatchObject([
-      { cause: 'changed', type: 'watch', differences: [{ field: 'name', mine: 'Earlier', current: 'Later' }] },
+      {
+        cause: 'changed',
+        type: 'watch',
+        differences: [{ field: 'name', mine: 'Earlier', current: 'Later' }],
+      },
     ]);
 
     await putFirstBack(a);
@@ -130,7 +136,10 @@ describe.each([
 
   test('two new sessions leave one active, with their readings apart and all of them kept', async () => {
     const { a, b, id } = await world.pair({ readings: 1 });
-    for (const [device, firstDay] of [[a, 2], [b, 3]]) {
+    for (const [device, firstDay] of [
+      [a, 2],
+      [b, 3],
+    ]) {
       await device.write(async (tx) => {
         await startSession(tx, id, world.now + firstDay * DAY_MS);
         for (let n = 0; n < 8; n++) await addReadingOn(tx, id, firstDay + n, firstDay);
@@ -140,7 +149,11 @@ describe.each([
     await agree(...inOrder(a, b));
     const sessions = await a.read((db) => listSessions(db, id));
     expect(sessions.map(({ status }) => status)).toEqual(['closed', 'closed', 'active']);
-    expect(sessions.map(({ readings }) => [...new Set(readings.map((r) => r.offsetSec))])).toEqual([[0], [2], [3]]);
+    expect(sessions.map(({ readings }) => [...new Set(readings.map((r) => r.offsetSec))])).toEqual([
+      [0],
+      [2],
+      [3],
+    ]);
     expect(await b.read((db) => countReadings(db, 99))).toBe(17);
     expect(await b.read((db) => listRecords(db, 'photo', id))).toHaveLength(2);
     expect(await collectionOf(a)).toEqual(await collectionOf(b));
@@ -178,7 +191,9 @@ test('a parent that has not arrived is not a deleted one', async () => {
   const { a, b } = await world.pair();
   const [watchId, id] = [world.newId(), world.newId()];
   const updatedAt = toInstant(world.now);
-  await world.call('POST', '/sync/push', { records: [{ type: 'wearEntry', id, updatedAt, data: { watchId, date: '2026-03-01' } }] });
+  await world.call('POST', '/sync/push', {
+    records: [{ type: 'wearEntry', id, updatedAt, data: { watchId, date: '2026-03-01' } }],
+  });
   await agree(a, b);
   const data = { ...watchFields(), createdAt: updatedAt };
   await world.call('POST', '/sync/push', { records: [{ type: 'watch', id: watchId, updatedAt, data }] });

@@ -30,14 +30,20 @@ test.each([
 });
 
 test('a development build may use plain HTTP on the local network, and only there', () => {
-  expect(parseServerAddress('192.168.1.5:8787', { development: true })).toEqual({ url: 'http://192.168.1.5:8787' });
+  expect(parseServerAddress('192.168.1.5:8787', { development: true })).toEqual({
+    url: 'http://192.168.1.5:8787',
+  });
   expect(parseServerAddress('http://172.32.0.1', { development: true })).toEqual({ problem: 'notHttps' });
 });
 
-test.each(['012345', ' 012 345\n', '012-345', '٠١٢٣٤٥', '０１２３４５', 'Your code is 012345. It is valid for 10 minutes.'])(
-  '%j holds the code',
-  (text) => expect(findCode(text)).toBe('012345'),
-);
+test.each([
+  '012345',
+  ' 012 345\n',
+  '012-345',
+  '٠١٢٣٤٥',
+  '０１２３４５',
+  'Your code is 012345. It is valid for 10 minutes.',
+])('%j holds the code', (text) => expect(findCode(text)).toBe('012345'));
 
 test.each(['', '12345', '1234567'])('%j holds no code', (text) => expect(findCode(text)).toBeNull());
 

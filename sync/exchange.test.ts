@@ -106,7 +106,8 @@ describe('a server that lost changes', () => {
     a.calls.length = 0;
     await syncAll(a, b);
     expect(a.pushes().flat()).toHaveLength(2);
-    for (const device of [a, b]) expect(await watchNamesOf(device)).toEqual(['Pushed after the restore', 'Renamed']);
+    for (const device of [a, b])
+      expect(await watchNamesOf(device)).toEqual(['Pushed after the restore', 'Renamed']);
   });
 });
 
@@ -123,7 +124,10 @@ describe('the state', () => {
     await a.sync();
     expect(await a.status()).toMatchObject({ state: 'pending', pendingRecords: 1 });
     world.now += 1;
-    expect(await (await a.launch()).status()).toMatchObject({ state: 'unconfirmed', lastConfirmedAt: confirmedAt });
+    expect(await (await a.launch()).status()).toMatchObject({
+      state: 'unconfirmed',
+      lastConfirmedAt: confirmedAt,
+    });
     a.online = true;
     await a.sync();
     expect(await a.status()).toMatchObject({ state: 'ok', pendingRecords: 0, lastConfirmedAt: world.now });
@@ -132,8 +136,16 @@ describe('the state', () => {
   test.each([
     ['error', { status: 503, data: '<h1>Unavailable</h1>' }, { problem: 'serverError' }],
     ['error', { status: 200, data: '<h1>Log in to this Wi-Fi</h1>' }, { problem: 'badReply' }],
-    ['error', { status: 200, data: '{"stored":[],"superseded":[],"rejected":[],"stamp":0}' }, { problem: 'recordRefused' }],
-    ['pending', { status: 429, headers: { 'retry-after': '90' } }, { problem: 'rateLimited', retryAfterMs: 90_000 }],
+    [
+      'error',
+      { status: 200, data: '{"stored":[],"superseded":[],"rejected":[],"stamp":0}' },
+      { problem: 'recordRefused' },
+    ],
+    [
+      'pending',
+      { status: 429, headers: { 'retry-after': '90' } },
+      { problem: 'rateLimited', retryAfterMs: 90_000 },
+    ],
   ])('is %s after the reply %j, and the edit stays pending', async (state, reply, failure) => {
     const { a, id } = await world.pair();
     const { lastConfirmedAt } = await a.status();
@@ -147,7 +159,11 @@ describe('the state', () => {
 test('a record that the server refuses holds up no other', async () => {
   const { a, b } = await world.pair();
   const data = { text: 'x'.repeat(WIRE_LIMITS.recordBytes) };
-  await a.write((tx) => tx.put([{ type: 'essay', id: 'long', updatedAt: tx.stampAfter(), deleted: false, data }], { pending: true }));
+  await a.write((tx) =>
+    tx.put([{ type: 'essay', id: 'long', updatedAt: tx.stampAfter(), deleted: false, data }], {
+      pending: true,
+    }),
+  );
   await addWatch(a, 'Pilot');
   expect(await a.sync()).toMatchObject({ problem: 'recordRefused' });
   expect(await a.status()).toMatchObject({ state: 'error', pendingRecords: 1 });
@@ -169,10 +185,18 @@ test('a newer app’s fields and types are kept through an edit, a put-back and 
   await a.rename(id, 'Lost at first');
   const updatedAt = toInstant(world.now + 1);
   const strange = [
-    { type: 'strap', id: 'strap-1', updatedAt, deleted: false, data: { colour: 'tan', sizes: [20, { mm: 18 }] } },
+    {
+      type: 'strap',
+      id: 'strap-1',
+      updatedAt,
+      deleted: false,
+      data: { colour: 'tan', sizes: [20, { mm: 18 }] },
+    },
     { type: 'tags', id: 'tags', updatedAt, deleted: false, data: ['gift'] },
   ];
-  await world.call('POST', '/sync/push', { records: [{ ...watch, updatedAt, data: { ...watch.data, lume: 'C3' } }, ...strange] });
+  await world.call('POST', '/sync/push', {
+    records: [{ ...watch, updatedAt, data: { ...watch.data, lume: 'C3' } }, ...strange],
+  });
   await syncAll(a, b);
   await a.write(async (tx) => putBack(tx, (await tx.all('SELECT topic FROM lostEdits'))[0].topic));
   await syncAll(a, b);

@@ -37,17 +37,20 @@ test.each([
   expect(await a.lostEdits()).toEqual([]);
 });
 
-test.each([0, -60_000])('setting the key does not bring back a photo that was deleted meanwhile (skew %d)', async (skewMs) => {
-  const { a, b, id, photoId } = await afterFailedUpload();
-  b.skewMs = skewMs;
-  await b.store.write((tx) => tx.remove([photoId]));
-  world.now += 60_000;
-  await syncAll(a, b);
-  for (const device of [a, b]) {
-    expect(await photosOn(device, id)).toEqual([]);
-    expect(await device.lostEdits()).toEqual([]);
-  }
-});
+test.each([0, -60_000])(
+  'setting the key does not bring back a photo that was deleted meanwhile (skew %d)',
+  async (skewMs) => {
+    const { a, b, id, photoId } = await afterFailedUpload();
+    b.skewMs = skewMs;
+    await b.store.write((tx) => tx.remove([photoId]));
+    world.now += 60_000;
+    await syncAll(a, b);
+    for (const device of [a, b]) {
+      expect(await photosOn(device, id)).toEqual([]);
+      expect(await device.lostEdits()).toEqual([]);
+    }
+  },
+);
 
 test('a photo deleted during its own upload stays deleted', async () => {
   const { a, b, id, photoId } = await afterFailedUpload();
@@ -68,7 +71,11 @@ test('a damaged picture holds up no other', async () => {
 test('a page that is no picture is never stored as one', async () => {
   const { a, b, id } = await afterFailedUpload();
   await a.sync();
-  b.on('GET /photos/', async () => ({ status: 200, headers: { 'content-type': 'text/html' }, data: Buffer.from('Log in') }));
+  b.on('GET /photos/', async () => ({
+    status: 200,
+    headers: { 'content-type': 'text/html' },
+    data: Buffer.from('Log in'),
+  }));
   expect(await b.sync()).toMatchObject({ problem: 'badReply' });
   expect(await photosOn(b, id)).toMatchObject([{ localPath: null }]);
 });

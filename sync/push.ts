@@ -32,7 +32,8 @@ async function takeReply(round: Round, sent: LocalVersion[], reply: PushReply, r
   const left = sent.filter((version) => !stored.has(version.id) && !again.has(version));
   const superseded = new Set(reply.superseded.map(({ id }) => id));
   for (const { id } of left) {
-    if (!superseded.has(id)) round.problems.push(reasons.get(id) === 'account_full' ? 'accountFull' : 'recordRefused');
+    if (!superseded.has(id))
+      round.problems.push(reasons.get(id) === 'account_full' ? 'accountFull' : 'recordRefused');
   }
 
   await round.store.writeQuietly(async (tx) => {

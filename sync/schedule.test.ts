@@ -9,7 +9,10 @@ beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   outcome = { ok: true };
   rounds = [];
-  schedule = new Schedule(async () => (rounds.push(Date.now()), outcome), () => 1);
+  schedule = new Schedule(
+    async () => (rounds.push(Date.now()), outcome),
+    () => 1,
+  );
 });
 afterEach(() => jest.useRealTimers());
 
@@ -43,7 +46,9 @@ test('backs off up to ten minutes, edits or not, and starts over when woken', as
   await pass(1);
   schedule.edited();
   await pass(40 * MINUTE_MS);
-  expect(rounds.slice(1).map((at, i) => (at - rounds[i]) / 1000)).toEqual([4, 8, 16, 32, 64, 128, 256, 512, 600, 600]);
+  expect(rounds.slice(1).map((at, i) => (at - rounds[i]) / 1000)).toEqual([
+    4, 8, 16, 32, 64, 128, 256, 512, 600, 600,
+  ]);
   rounds.length = 0;
   schedule.wake();
   await pass(4000);

@@ -28,7 +28,8 @@ describe.each([
   test.each(['earlier', 'later'])('orders an offline edit that came %s by its true time', async (order) => {
     const { a, b, id } = await world.pair();
     a.skewMs = skewMs;
-    for (const device of order === 'earlier' ? [a, b] : [b, a]) await device.rename(id, device === a ? 'Skewed' : 'Right');
+    for (const device of order === 'earlier' ? [a, b] : [b, a])
+      await device.rename(id, device === a ? 'Skewed' : 'Right');
     world.now += HOUR_MS;
     await syncAll(a, b);
     expect(await watchNamesOf(b)).toEqual([order === 'earlier' ? 'Right' : 'Skewed']);
@@ -63,7 +64,9 @@ describe.each([
   test('exceeds the version that it replaces', async () => {
     const { a, b, id } = await world.pair();
     const ahead = world.now + 20 * HOUR_MS;
-    await world.call('POST', '/sync/push', { records: [{ ...(await versionsOf(a))[0], updatedAt: toInstant(ahead) }] });
+    await world.call('POST', '/sync/push', {
+      records: [{ ...(await versionsOf(a))[0], updatedAt: toInstant(ahead) }],
+    });
     a.skewMs = skewMs;
     await a.sync();
     await a.rename(id, 'First');
@@ -83,16 +86,30 @@ test('a stamp that the server rejects as far in the future is made anew in the s
     return deliver();
   });
   expect(await a.sync()).toEqual({ ok: true });
-  expect(a.pushes().slice(-2).map(([{ updatedAt }]) => Date.parse(updatedAt))).toEqual([world.now + YEAR_MS, world.now]);
+  expect(
+    a
+      .pushes()
+      .slice(-2)
+      .map(([{ updatedAt }]) => Date.parse(updatedAt)),
+  ).toEqual([world.now + YEAR_MS, world.now]);
   await b.sync();
   expect(await watchNamesOf(b)).toEqual(['Edited']);
 });
 
-test.each(['2026-03-01T08:00:00Z', '2026-03-01T09:00:00.12+01:00', '2026-03-01T08:00:00.9999Z', '2026-03-01T08:00:00.0000Z'])(
-  'a repair of %s falls between it and any edit',
-  (stamp) => {
-    const stamps = [stamp, justAfter(stamp), justAfter(justAfter(stamp)), toInstant(Date.parse(stamp) + 1)];
-    const versions = stamps.map((updatedAt) => ({ type: 'watch', id: 'a', updatedAt, deleted: false, data: {} }));
-    for (let i = 1; i < versions.length; i++) expect(compareVersions(versions[i], versions[i - 1])).toBeGreaterThan(0);
-  },
-);
+test.each([
+  '2026-03-01T08:00:00Z',
+  '2026-03-01T09:00:00.12+01:00',
+  '2026-03-01T08:00:00.9999Z',
+  '2026-03-01T08:00:00.0000Z',
+])('a repair of %s falls between it and any edit', (stamp) => {
+  const stamps = [stamp, justAfter(stamp), justAfter(justAfter(stamp)), toInstant(Date.parse(stamp) + 1)];
+  const versions = stamps.map((updatedAt) => ({
+    type: 'watch',
+    id: 'a',
+    updatedAt,
+    deleted: false,
+    data: {},
+  }));
+  for (let i = 1; i < versions.length; i++)
+    expect(compareVersions(versions[i], versions[i - 1])).toBeGreaterThan(0);
+});

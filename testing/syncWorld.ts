@@ -97,7 +97,8 @@ class Device {
 
   /** Answers calls that start with `prefix` through `answer(deliver, request)`, until `intercept` is set anew. */
   on(prefix, answer) {
-    this.intercept = (call, deliver, request) => (call.startsWith(prefix) ? answer(deliver, request) : deliver());
+    this.intercept = (call, deliver, request) =>
+      call.startsWith(prefix) ? answer(deliver, request) : deliver();
   }
 
   /** An edit by the owner, ten seconds after whatever came before. */
