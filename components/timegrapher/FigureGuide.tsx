@@ -15,6 +15,7 @@ const ENTRIES = [
   ['timegrapher.guide.signalTitle', 'signal'],
   ['timegrapher.scope.trace', 'trace'],
   ['timegrapher.shapes.title', 'shapes'],
+  ['timegrapher.guide.magnetsTitle', 'magnets'],
 ] as const;
 
 /** The corner button that explains the figures. It opens a dialog, so that a measurement runs on under it. */

@@ -6,10 +6,9 @@ import Tip from '../Tip';
 export default function PlacementTips() {
   const { t } = useLocale();
   return (
-    <View style={layout.stack}>
+    <View style={layout.tight}>
       <Tip>{t('timegrapher.tips.placement')}</Tip>
       <Tip>{`${t('caveats.acoustic')} ${t('timegrapher.tips.limits')}`}</Tip>
-      <Tip>{t('timegrapher.tips.magnets')}</Tip>
     </View>
   );
 }

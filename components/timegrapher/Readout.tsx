@@ -9,6 +9,9 @@ import { scaled } from '../metrics';
 import type { Standing } from './display';
 import { NO_VALUE, useFigureTexts } from './useFigureTexts';
 
+/** A dash in the place of each digit, as on an instrument at rest. */
+const NO_RATE = '– –.–';
+
 interface Props {
   /** What the run was told of the watch. */
   options: RunOptions | null;
@@ -59,7 +62,9 @@ export default function Readout({ measurement, standing, calibrated, options }: 
       ? { value: undefined, note: t(`timegrapher.withheld.${figure.reason}`) }
       : { value: figure && text(figure.value), note };
   const rate = (secPerDay: number) =>
-    standing === 'provisional' ? format.isolate(`≈${format.signed(secPerDay, 0)}`) : texts.rate(secPerDay);
+    standing === 'provisional'
+      ? format.isolate(`≈\u200a${format.signed(secPerDay, 0)}`)
+      : texts.rate(secPerDay);
   const range = measurement && texts.uncertainty(measurement.rateUncertaintySecPerDay);
   const statedBph = options?.beatRateBph;
   const liftNote = options
@@ -79,7 +84,7 @@ export default function Readout({ measurement, standing, calibrated, options }: 
             tone={firm ? 'ink' : 'muted'}
             style={[styles.rate, !firm && styles.faint]}
           >
-            {measurement ? rate(measurement.rateSecPerDay) : NO_VALUE}
+            {measurement ? rate(measurement.rateSecPerDay) : NO_RATE}
           </AppText>
           <AppText kind="heading" tone={firm ? 'ink' : 'muted'}>{` ${t('units.secPerDay')}`}</AppText>
         </AppText>

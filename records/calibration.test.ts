@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import { takeOf } from '../testing/takes';
+import { calibrationFrom, typedCalibration } from './calibration';
+import { corrected } from './takes';
+
+test('a calibration from one watch makes every other read true', () => {
+  const rate = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+  fc.assert(
+    fc.property(rate(100), rate(60), rate(900), (ppm, known, other) => {
+      const heard = (trueRate) => takeOf({ rateSecPerDay: (86400 + trueRate) / (1 + ppm / 1e6) - 86400 });
+      const { calibration } = calibrationFrom(heard(known), 'bench', known);
+      expect(corrected(heard(other).measurement, calibration).rateSecPerDay).toBeCloseTo(other, 6);
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  ['a bench watch heard for under 20 s', takeOf({}, { stableSec: 19.9 }), 'bench', 5, 'tooShort'],
+  ['a quartz watch heard for under 15 minutes', takeOf({}, { stableSec: 899 }), 'quartz', 5, 'tooShort'],
+  ['a loose measurement', takeOf({ rateUncertaintySecPerDay: 0.51 }), 'bench', 5, 'tooUncertain'],
+  ['a known rate with the wrong sign', takeOf({ rateSecPerDay: 8 }), 'bench', -8, 'tooLarge'],
+])('%s is refused', (_, take, reference, known, problem) => {
+  expect(calibrationFrom(take, reference, known)).toMatchObject({ problem });
+});
+
+test('a typed correction is at most 10 s/day either way', () => {
+  expect([-10.1, -10, 0, 10, 10.1].map((rate) => typedCalibration(rate, 0)?.correctionSecPerDay)).toEqual([
+    undefined,
+    -10,
+    0,
+    10,
+    undefined,
+  ]);
+});

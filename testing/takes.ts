@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { toResult } from '../records/takes';
+import { MINUTE_MS, toInstant } from '../records/time';
+import { START } from './store';
+
+export const takeOf = (measurement = {}, fields = {}) => ({
+  id: randomUUID(),
+  measuredAt: toInstant(START),
+  liftAngleDeg: 52,
+  quality: 'good',
+  stableSec: 30.7,
+  ...fields,
+  measurement: {
+    beatRateBph: 28800,
+    rateSecPerDay: 5,
+    rateUncertaintySecPerDay: 0.3,
+    beatErrorMs: { kind: 'value', value: 0.4 },
+    amplitudeDeg: { kind: 'value', value: 260 },
+    unreliable: false,
+    ...measurement,
+  },
+});
+
+/** A result's fields, measured `minute` minutes after START. */
+export const resultAt = (minute, position, rateSecPerDay) =>
+  toResult(
+    takeOf({ rateSecPerDay }, { measuredAt: toInstant(START + minute * MINUTE_MS) }),
+    { liftAngleDeg: 52 },
+    position,
+    null,
+  );
