@@ -6,7 +6,7 @@ export const GUTTER = 16;
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;
 export const TAB_BAR_HEIGHT = 60;
-const MAX_PAGE_WIDTH = 560;
+export const MAX_PAGE_WIDTH = 560;
 
 /** A size that follows the screen, capped in wide windows. */
 export const scaled = (size: number): number => Math.round(Math.min(moderateScale(size), size * 1.15));

@@ -1,13 +1,24 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Connection } from '../db/sql';
+import type { Connection, SqlValue } from '../db/sql';
 import { claimStorage } from './storageClaim';
 
 export async function openConnection(): Promise<Connection> {
   await claimStorage();
   const database = await openDatabaseAsync('watch-accuracy.db');
+
+  async function all<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
+    const statement = await database.prepareAsync(sql);
+    try {
+      return await (await statement.executeAsync<Row>(params)).getAllAsync();
+    } finally {
+      // Finalizing a failed statement fails too, in vaguer words that `getAllAsync` would let hide the cause.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+
   return {
-    all: (sql, params = []) => database.getAllAsync(sql, params),
-    run: async (sql, params = []) => void (await database.runAsync(sql, params)),
+    all,
+    run: async (sql, params) => void (await all(sql, params)),
     exec: (sql) => database.execAsync(sql),
   };
 }

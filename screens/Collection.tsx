@@ -5,6 +5,7 @@ import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import ListPage from '../components/ListPage';
 import Loaded from '../components/Loaded';
+import RenewalNotice from '../components/membership/RenewalNotice';
 import { layout } from '../components/metrics';
 import SearchField from '../components/SearchField';
 import SyncNotices from '../components/sync/SyncNotices';
@@ -26,6 +27,7 @@ export default function Collection({ navigation }: ScreenProps<'Collection'>) {
       icon="watch"
       above={
         <>
+          <RenewalNotice />
           <View style={layout.row}>
             <Button
               icon="add"

@@ -1,10 +1,21 @@
 import Database from 'better-sqlite3';
-import { nodeConnection } from '../../db/nodeConnection';
 
 export const databases = new Map();
 
 export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new Database(':memory:'));
-  const { all, run, exec } = nodeConnection(databases.get(name));
-  return { getAllAsync: all, runAsync: run, execAsync: exec };
+  const database = databases.get(name);
+  return {
+    execAsync: async (sql) => void database.exec(sql),
+    async prepareAsync(sql) {
+      const statement = database.prepare(sql);
+      return {
+        async executeAsync(params) {
+          const rows = statement.reader ? statement.all(...params) : (statement.run(...params), []);
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => undefined,
+      };
+    },
+  };
 }
