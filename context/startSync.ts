@@ -19,7 +19,12 @@ export async function startSync(): Promise<void> {
   }
   useStoredSettings.subscribe(follow);
   AppState.addEventListener('change', follow);
-  onNetworkChange((online) => online && awake && schedule.wake());
+  // Android also reports each change in signal strength.
+  let wasOnline = false;
+  onNetworkChange((online) => {
+    if (online && !wasOnline && awake) schedule.wake();
+    wasOnline = online;
+  });
   appStore().subscribe((changed) => changed.has('pending') && schedule.edited());
   follow();
 }

@@ -3,6 +3,16 @@ import { migrate } from './migrations';
 import { atomically, type Connection, type Reader } from './sql';
 import { Transaction, type Sources, type Topic } from './transaction';
 
+/**
+ * Random ids scatter a large write over every page of the indexes. The cache and the long log, 32 MB each
+ * at most, keep those pages from being read and copied again for each thousand records.
+ */
+const SETUP = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000;
+  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA journal_size_limit = 4000000;`;
 const QUIET_MS = 2000;
 
 type Listener = (changed: ReadonlySet<Topic>) => void;
@@ -23,7 +33,7 @@ export class Store {
   ) {}
 
   static async open(connection: Connection, sources: Sources): Promise<Store> {
-    await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.exec(SETUP);
     await migrate(connection);
     return new Store(connection, sources);
   }

@@ -1,4 +1,4 @@
-import { watchIdOf, type TrackedVersion } from '../records/lineage';
+import { isParent, parentIds, watchIdOf, type TrackedVersion } from '../records/lineage';
 import { RECORD_TYPES } from '../records/shapes';
 import { DAY_MS } from '../records/time';
 import { DELETED_PHOTO_DAYS } from './photos';
@@ -18,12 +18,17 @@ async function insertRows(tx: Transaction, table: string, rows: unknown[][]): Pr
     await tx.run(`REPLACE INTO ${table} SELECT ${values} FROM json_each(?)`, [JSON.stringify(rows)]);
 }
 
-export const markUnsettled = (tx: Transaction, ids: Iterable<string>): Promise<void> =>
-  insertRows(
+/** Notes the watches and sessions that these versions are, or belong to. */
+export function markUnsettled(tx: Transaction, versions: readonly TrackedVersion[]): Promise<void> {
+  const ids = new Set(
+    versions.flatMap((version) => [...parentIds(version), ...(isParent(version) ? [version.id] : [])]),
+  );
+  return insertRows(
     tx,
     'unsettled',
     Array.from(ids, (id) => [id]),
   );
+}
 
 export async function listUnsettled(reader: Reader): Promise<string[]> {
   return (await reader.all<{ id: string }>('SELECT id FROM unsettled')).map(({ id }) => id);

@@ -9,13 +9,16 @@ export interface Page {
   more: boolean;
 }
 
+const changesAfter = (db: Database, accountId: string, since: number) =>
+  db.selectFrom('records').where('account_id', '=', accountId).where('stamp', '>', since).orderBy('stamp');
+
+export async function changedSince(db: Database, accountId: string, since: number): Promise<boolean> {
+  return (await changesAfter(db, accountId, since).select('stamp').limit(1).execute()).length > 0;
+}
+
 /** The account's changes after `since`, oldest first, up to a batch's count and size. */
 export async function readPage(db: Database, accountId: string, since: number): Promise<Page> {
-  const changes = db
-    .selectFrom('records')
-    .where('account_id', '=', accountId)
-    .where('stamp', '>', since)
-    .orderBy('stamp');
+  const changes = changesAfter(db, accountId, since);
   const sizes = await changes
     .select(['stamp', 'bytes'])
     // As a subquery, the limit makes PostgreSQL walk the index even while its statistics take a new account

@@ -22,6 +22,18 @@ describe.each(STORES)('push on %s', (kind) => {
     expect((await device.push([])).body).toEqual({ stored: [], superseded: [], rejected: [], stamp });
   });
 
+  test('a push moves the cursor only for a device that has pulled everything before it', async () => {
+    const device = await setUp();
+    const push = async (id, since) =>
+      (await device.call('/sync/push', { json: { records: [wireRecord(id)], since } })).body;
+    const { next, stamp } = await push('a', 0);
+    expect(next).toBe(stamp);
+    await device.push([wireRecord('fromAnother')]);
+    expect(await push('b', next)).not.toHaveProperty('next');
+    expect(await device.pullAll(next)).toEqual([wireRecord('fromAnother'), wireRecord('b')]);
+    expect(await push('c', next - 1e9)).toMatchObject({ code: 'unknown_stamp' });
+  });
+
   test('the later edit wins, and the loser is sent the winner', async () => {
     const device = await setUp();
     await device.push([wireRecord('a', 5), wireRecord('b', 5)]);

@@ -1,6 +1,7 @@
 import {
   compareVersions,
   type PushReply,
+  type PushRequest,
   type RejectReason,
   WIRE_LIMITS,
   type WireRecord,
@@ -9,6 +10,7 @@ import {
 import { changeAccount } from './accounts';
 import type { Database } from './database/tables';
 import { Refusal } from './errors';
+import { changedSince } from './pull';
 import type { Services } from './services';
 import { issueStamps, requireKnownStamps } from './stamps';
 
@@ -132,7 +134,7 @@ async function writeRecords(db: Database, accountId: string, winners: Offer[], l
 export async function push(
   services: Services,
   accountId: string,
-  { records, seen }: { records: unknown[]; seen?: number | null },
+  { records, seen, since }: PushRequest,
 ): Promise<PushReply> {
   if (records.length > WIRE_LIMITS.batchRecords) {
     throw new Refusal('too_large', `A push holds at most ${WIRE_LIMITS.batchRecords} records.`);
@@ -140,10 +142,11 @@ export async function push(
   const { offers, rejected } = screenBatch(records, accountId, services.now());
 
   return changeAccount(services.db, accountId, async (db, account) => {
-    await requireKnownStamps(db, accountId, seen);
+    await requireKnownStamps(db, accountId, seen, since);
     const room = services.limits.accountRecordBytes - account.record_bytes;
     const { verdicts, winners, growth } = judgeOffers(offers.values(), await readHeld(db, offers), room);
 
+    const caughtUp = typeof since === 'number' && !(await changedSince(db, accountId, since));
     let stamp = account.head;
     if (winners.length > 0) {
       stamp = await issueStamps(db, account, winners.length, services.now());
@@ -154,6 +157,11 @@ export async function push(
         .where('id', '=', accountId)
         .execute();
     }
-    return { ...verdicts, rejected: [...rejected, ...verdicts.rejected], stamp };
+    return {
+      ...verdicts,
+      rejected: [...rejected, ...verdicts.rejected],
+      stamp,
+      next: caughtUp ? stamp : undefined,
+    };
   });
 }

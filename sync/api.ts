@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
+import type { SyncState } from '../db/syncState';
 import { MINUTE_MS, SECOND_MS } from '../records/time';
 import { SyncError, type Problem } from './problems';
 import {
@@ -11,6 +12,7 @@ import {
   timeReplySchema,
   verifyReplySchema,
   type ErrorCode,
+  type WireRecord,
 } from './protocol';
 
 const SHORT_CALL_MS = 20 * SECOND_MS;
@@ -62,6 +64,8 @@ export interface Endpoint {
   token?: string;
 }
 
+type Cursor = Pick<SyncState, 'since' | 'seen'>;
+
 interface Transport {
   adapter?: AxiosAdapter;
   signal?: AbortSignal;
@@ -101,14 +105,14 @@ export function connect({ server, token }: Endpoint, { adapter, signal }: Transp
     signOut: () => post(doneReplySchema, '/auth/signout', {}),
     deleteAccount: () => call(doneReplySchema, { method: 'DELETE', url: '/account' }),
 
-    pull: (since: number | null, seen: number | null) =>
+    pull: ({ since, seen }: Cursor) =>
       call(pullReplySchema, { url: '/sync', params: { since, seen }, timeout: TRANSFER_MS }),
-    push: (records: readonly unknown[], seen: number | null) =>
-      post(pushReplySchema, '/sync/push', { records, seen }, { timeout: TRANSFER_MS }),
+    push: (records: readonly WireRecord[], { since, seen }: Cursor) =>
+      post(pushReplySchema, '/sync/push', { records, since: since ?? 0, seen }, { timeout: TRANSFER_MS }),
 
     missingPhotos: async (keys: readonly string[]) =>
       (await post(missingPhotosReplySchema, '/photos/missing', { keys })).missing,
-    uploadPhoto: (bytes: Uint8Array, seen: number | null) =>
+    uploadPhoto: (bytes: Uint8Array, { seen }: Cursor) =>
       post(photoReplySchema, '/photos', photoForm(bytes), {
         params: { seen: seen ?? 0 },
         headers: { 'Content-Type': `multipart/form-data; boundary=${BOUNDARY}` },

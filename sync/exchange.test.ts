@@ -171,6 +171,19 @@ test('a record that the server refuses holds up no other', async () => {
   expect(await watchNamesOf(b)).toEqual(['Diver', 'Pilot']);
 });
 
+test('a device does not pull back what it has just pushed', async () => {
+  const { a } = await world.pair({ pictures: [jpeg('dial')] });
+  await addWatch(a, 'Pilot', { readings: 3 });
+  const pulled = [];
+  a.on('GET /sync', async (deliver) => {
+    const reply = await deliver();
+    pulled.push(...JSON.parse(reply.data).records);
+    return reply;
+  });
+  await syncAll(a);
+  expect(pulled).toEqual([]);
+});
+
 test('batches shrink to fit a proxy’s limit', async () => {
   const { a, b } = await world.pair();
   await addWatch(a, 'Pilot', { readings: 20 });

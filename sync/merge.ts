@@ -9,14 +9,7 @@ import {
   type LocalVersion,
 } from '../db/syncRecords';
 import type { Transaction } from '../db/transaction';
-import {
-  includesEdit,
-  isParent,
-  lastEdit,
-  parentIds,
-  watchIdOf,
-  type TrackedVersion,
-} from '../records/lineage';
+import { includesEdit, lastEdit, watchIdOf, type TrackedVersion } from '../records/lineage';
 import { compareVersions, type WireRecord } from './protocol';
 import { fromWire, sameContent, toWire } from './versions';
 
@@ -74,13 +67,12 @@ export async function mergeRecords(tx: Transaction, records: readonly WireRecord
   const replacements: Replacement[] = [];
   const found: LocalVersion[] = [];
   const newerHere: LocalVersion[] = [];
-  const touched = new Set<string>();
+  const touched: TrackedVersion[] = [];
 
   for (const record of records) {
     const theirs = fromWire(record);
     const mine = local.get(theirs.id);
-    if (isParent(theirs)) touched.add(theirs.id);
-    for (const id of parentIds(theirs.deleted && mine ? mine : theirs)) touched.add(id);
+    touched.push(theirs.deleted && mine ? mine : theirs);
 
     if (!mine) replacements.push({ winner: theirs });
     else if (compareVersions(theirs, mine) === 0) {

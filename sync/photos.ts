@@ -62,7 +62,7 @@ async function upload(round: Round, { id }: PhotoState): Promise<void> {
   try {
     const bytes = await files.read(photoPath(id));
     if (!bytes) return await store.writeQuietly((tx) => forgetPhotoFile(tx, id));
-    const { remoteKey, stamp = 0 } = await api.uploadPhoto(bytes, (await store.read(readSyncState)).seen);
+    const { remoteKey, stamp = 0 } = await api.uploadPhoto(bytes, await store.read(readSyncState));
     await store.writeQuietly(async (tx) => {
       await setRemoteKey(tx, round, id, remoteKey);
       await notePhotoFile(tx, id, 'uploaded');
@@ -85,7 +85,7 @@ export async function uploadPhotos(round: Round): Promise<void> {
   const held = new Set<PhotoState>(await onServer(round, photos));
   if (held.size > 0) {
     // The latest stamp covers these pictures, so a server that loses them again is noticed.
-    const { stamp } = await api.push([], (await store.read(readSyncState)).seen);
+    const { stamp } = await api.push([], await store.read(readSyncState));
     await store.writeQuietly(async (tx) => {
       for (const { id } of held) await notePhotoFile(tx, id, 'uploaded');
       await noteStamp(tx, stamp);

@@ -96,7 +96,11 @@ export type WireRecord = z.infer<typeof wireRecordSchema>;
 export const startRequestSchema = z.object({ email: emailSchema });
 export const verifyRequestSchema = z.object({ email: emailSchema, code: z.string().trim().max(64) });
 /** Records are checked one by one, so that a bad one doesn't block the rest. */
-export const pushRequestSchema = z.object({ records: z.array(z.unknown()), seen: stamp.nullish() });
+export const pushRequestSchema = z.object({
+  records: z.array(z.unknown()),
+  seen: stamp.nullish(),
+  since: stamp.nullish(),
+});
 export const pullQuerySchema = z.object({ since: stampInQuery.optional(), seen: stampInQuery.optional() });
 export const photoQuerySchema = pullQuerySchema.pick({ seen: true });
 export const missingPhotosRequestSchema = z.object({
@@ -114,6 +118,8 @@ export const pushReplySchema = z.object({
   rejected: z.array(z.object({ id: z.string().nullable(), reason: z.string() })),
   /** The account's latest stamp: a value for `seen`, never for `since`. */
   stamp,
+  /** Given when nothing but this push came after its `since`: the new cursor, which spares pulling it back. */
+  next: stamp.optional(),
 });
 export const pullReplySchema = z.object({
   records: z.array(wireRecordSchema),
@@ -126,6 +132,7 @@ export const missingPhotosReplySchema = z.object({ missing: z.array(z.string()) 
 
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 export type VerifyReply = z.infer<typeof verifyReplySchema>;
+export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
 export type PhotoReply = z.infer<typeof photoReplySchema>;

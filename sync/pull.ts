@@ -7,14 +7,14 @@ import { correctStamps } from './stamps';
 /** Takes in all that the server has since the last pull. Each page is stored together with its cursor. */
 export async function pullRecords({ store, api, offsetMs, report, notice }: Round): Promise<void> {
   for (let done = 0; ;) {
-    const { since, seen } = await store.read(readSyncState);
-    const { records, next, more } = await api.pull(since, seen);
+    const cursor = await store.read(readSyncState);
+    const { records, next, more } = await api.pull(cursor);
     notice(records);
     await store.writeQuietly(async (tx) => {
       await correctStamps(tx, offsetMs);
       if (records.length > 0) await mergeRecords(tx, records);
       if (!more) await settle(tx);
-      if (next === since) return;
+      if (next === cursor.since) return;
       await writeSyncState(tx, { since: next });
       await noteStamp(tx, next);
     });

@@ -1,3 +1,4 @@
+import { markUnsettled } from '../db/syncConflicts';
 import {
   countPendingRecords,
   listToPush,
@@ -45,7 +46,9 @@ async function takeReply(round: Round, sent: LocalVersion[], reply: PushReply, r
     if (reply.superseded.length > 0) await mergeRecords(tx, reply.superseded);
     await markRefused(tx, left);
     await markForRestamp(tx, early);
+    await markUnsettled(tx, sent);
     await noteStamp(tx, reply.stamp);
+    if (reply.next) await writeSyncState(tx, { since: reply.next });
     if (answered) await noteAcknowledged(tx, round);
   });
   if (early.length > 0) round.offsetMs = await checkClock(round.store, round.api);
@@ -57,9 +60,9 @@ export async function pushRecords(round: Round, restamped: Set<string>): Promise
   let limit: number = WIRE_LIMITS.batchRecords;
   let total: number | undefined;
   for (let done = 0; ;) {
-    const { sent, seen } = await store.write(async (tx) => {
+    const { sent, cursor } = await store.write(async (tx) => {
       await correctStamps(tx, round.offsetMs);
-      return { sent: await listToPush(tx, limit), seen: (await readSyncState(tx)).seen };
+      return { sent: await listToPush(tx, limit), cursor: await readSyncState(tx) };
     });
     if (sent.length === 0) return total !== undefined;
     total = Math.max(total ?? (await store.read(countPendingRecords)), done + sent.length);
@@ -67,7 +70,7 @@ export async function pushRecords(round: Round, restamped: Set<string>): Promise
     round.notice(sent);
 
     try {
-      await takeReply(round, sent, await api.push(sent.map(toWire), seen), restamped);
+      await takeReply(round, sent, await api.push(sent.map(toWire), cursor), restamped);
       done += sent.length;
     } catch (error) {
       // A proxy's limit on a body can be far below the server's, and only trying tells.
