@@ -1,64 +1,142 @@
-import { GOOD_SEC, isUnreliable, nominalPeriodSec, SECONDS_PER_DAY, SETTLED_SEC } from './rates';
-import type { Reading, Timegrapher, TimegrapherOptions } from './types';
+import { Channels } from './channels';
+import { BLOCK_FRAMES, FilterBank } from './filterBank';
+import { Follower } from './follower';
+import { History } from './history';
+import { type Hearing, InputMonitor } from './input';
+import { Levels } from './levels';
+import { Peaks } from './peaks';
+import {
+  GOOD_SEC,
+  MAX_BPH,
+  MAX_LIFT_DEG,
+  MAX_SAMPLE_RATE,
+  MIN_BPH,
+  MIN_LIFT_DEG,
+  MIN_SAMPLE_RATE,
+  SETTLED_SEC,
+} from './rates';
+import type { BeatShapes, Reading, Stage, Timegrapher, TimegrapherOptions, TracePoint } from './types';
 
-const RATES = [3600, 18000, 19800, 21600, 25200, 28800, 36000];
+/** The most that learning may take for each second of audio, in the units of `Work`: 6 ms of a 100 ms buffer. */
+const BUDGET_A_SECOND = 60_000;
+const BLOCKS_A_READING = 8;
+/** With the pause between readings, this marks a stopped watch within 3 s. */
+const LIVE_SEC = 2.7;
+/** A cycle whose squared signal-to-noise ratio is under this is hard to time. */
+const CLEAR_INFORMATION = 60;
 
-/** Times each beat where it first crosses a threshold, which is enough for a clean watch. */
-export function createTimegrapher({ sampleRate }: TimegrapherOptions): Timegrapher {
-  const onsets: number[] = [];
-  let count = 0;
-  let level = 0.01;
-  let previous = 0;
-  const heard = () => {
-    const bph = 7200 / (onsets[2]! - onsets[0]!);
-    return RATES.reduce((a, b) => (Math.abs(a - bph) < Math.abs(b - bph) ? a : b));
-  };
-  const reading = (): Reading => {
-    const elapsedSec = count / sampleRate;
-    const base = { restarts: 0, restartCause: null, input: 'fine', elapsedSec } as const;
-    const cycles = Math.floor((onsets.length - 1) / 2);
-    if (cycles < 4)
-      return { ...base, quality: 'none', stage: 'searching', measurement: null, stableSec: 0, live: false };
-    const stableSec = onsets[2 * cycles]! - onsets[0]!;
-    const rate = ((nominalPeriodSec(heard()) * cycles) / stableSec - 1) * SECONDS_PER_DAY;
-    let uneven = 0;
-    for (let i = 0; i < 2 * cycles; i += 2) uneven += 2 * onsets[i + 1]! - onsets[i]! - onsets[i + 2]!;
+function checkRange(name: string, value: number, least: number, most: number): void {
+  if (!(value >= least && value <= most))
+    throw new RangeError(`${name} must be ${least} to ${most}, not ${value}.`);
+}
+
+function stageAfter(stableSec: number): Stage {
+  return stableSec >= GOOD_SEC ? 'good' : stableSec >= SETTLED_SEC ? 'settled' : 'provisional';
+}
+
+/** Everything happens in whole blocks, counted from the first sample, so the cut of the buffers cannot matter. */
+class Engine implements Timegrapher {
+  private readonly bank: FilterBank;
+  private readonly history: History;
+  private readonly levels: Levels;
+  private readonly peaks: Peaks;
+  private readonly channels: Channels;
+  private readonly input: InputMonitor;
+  private readonly follower: Follower;
+  private filled = 0;
+  private blocks = 0;
+  private latest: Reading;
+  private drawn: { anatomy: unknown; shapes: BeatShapes } | null = null;
+
+  constructor(options: TimegrapherOptions) {
+    this.bank = new FilterBank(options.sampleRate);
+    const { bands, frameRate, powerScale } = this.bank;
+    this.history = new History(bands.length, frameRate);
+    this.levels = new Levels(this.history);
+    this.peaks = new Peaks(frameRate);
+    this.channels = new Channels(bands.length, frameRate);
+    this.input = new InputMonitor(this.levels.noise, frameRate / 2, powerScale);
+    this.follower = new Follower(
+      { history: this.history, levels: this.levels, peaks: this.peaks, channels: this.channels },
+      options,
+    );
+    this.latest = this.compose(false);
+  }
+
+  push(samples: Float32Array): void {
+    const { block } = this.bank;
+    for (let taken = 0; taken < samples.length;) {
+      const part = samples.subarray(taken, taken + block.length - this.filled);
+      block.set(part, this.filled);
+      taken += part.length;
+      this.filled = (this.filled + part.length) % block.length;
+      if (this.filled === 0) this.takeBlock();
+    }
+  }
+
+  reading(): Reading {
+    return this.latest;
+  }
+
+  trace(): TracePoint[] {
+    return this.follower.run?.trace() ?? [];
+  }
+
+  shapes(): BeatShapes | null {
+    const { run } = this.follower;
+    if (!run || !this.latest.measurement) return null;
+    if (this.drawn?.anatomy !== run.anatomy)
+      this.drawn = { anatomy: run.anatomy, shapes: run.shapes(this.history.frameRate) };
+    return this.drawn.shapes;
+  }
+
+  finish(): Reading {
+    this.follower.finish();
+    return (this.latest = this.compose(true));
+  }
+
+  private takeBlock(): void {
+    const { bank, history, levels, follower } = this;
+    const clipped = bank.run();
+    levels.append(history.append(bank.bands));
+    this.peaks.append(levels.ratios);
+    this.channels.append(levels.ratios);
+    this.input.append(clipped, history.nowSec);
+    follower.step((BUDGET_A_SECOND * BLOCK_FRAMES) / history.frameRate);
+    if (++this.blocks % BLOCKS_A_READING !== 0) return;
+    follower.review();
+    this.latest = this.compose(false);
+  }
+
+  private compose(atEnd: boolean): Reading {
+    const { run, stableSec, restarts, restartCause } = this.follower;
+    const elapsedSec = this.history.nowSec;
+    const live = !!run && !!this.follower.measurement && elapsedSec - run.track.heardAtSec < LIVE_SEC;
+    const measurement = live || atEnd || stableSec >= SETTLED_SEC ? this.follower.measurement : null;
+    const stage = measurement ? stageAfter(stableSec) : 'searching';
+    const hearing: Hearing = !live
+      ? 'unheard'
+      : run.track.information.value < CLEAR_INFORMATION
+        ? 'faint'
+        : 'clear';
     return {
-      ...base,
-      quality: stableSec >= GOOD_SEC ? 'good' : 'weak',
-      stage: stableSec >= GOOD_SEC ? 'good' : stableSec >= SETTLED_SEC ? 'settled' : 'provisional',
-      stableSec,
-      live: elapsedSec - onsets.at(-1)! < 2.5,
-      measurement: {
-        beatRateBph: heard(),
-        rateSecPerDay: rate,
-        rateUncertaintySecPerDay: 8 / stableSec,
-        beatErrorMs: { kind: 'value', value: Math.abs((500 * uneven) / cycles) },
-        amplitudeDeg: { kind: 'withheld', reason: 'unclear' },
-        unreliable: isUnreliable(rate),
-      },
+      quality: !measurement ? 'none' : stage === 'good' ? 'good' : 'weak',
+      stage,
+      measurement,
+      stableSec: measurement ? stableSec : 0,
+      live,
+      restarts,
+      restartCause,
+      input: this.input.diagnose(hearing, elapsedSec),
+      elapsedSec,
     };
-  };
-  return {
-    push(samples) {
-      for (const sample of samples) {
-        const size = Math.abs(sample - previous);
-        const time = count++ / sampleRate;
-        if (size > 8 * level && time > 0.3 && time - (onsets.at(-1) ?? 0) > 0.04) onsets.push(time);
-        level += 0.002 * (Math.min(size, 3 * level) - level) + 1e-9;
-        previous = sample;
-      }
-    },
-    reading,
-    finish: reading,
-    shapes: () => null,
-    trace: () =>
-      onsets.length < 3
-        ? []
-        : onsets.map((timeSec, i) => ({
-            timeSec,
-            offsetMs: 1000 * ((i * 3600) / heard() - timeSec + onsets[0]!),
-            side: i % 2 ? 'tock' : 'tick',
-          })),
-  };
+  }
+}
+
+/** Throws a RangeError for an option outside its stated range. */
+export function createTimegrapher(options: TimegrapherOptions): Timegrapher {
+  checkRange('The sample rate', options.sampleRate, MIN_SAMPLE_RATE, MAX_SAMPLE_RATE);
+  checkRange('The lift angle', options.liftAngleDeg, MIN_LIFT_DEG, MAX_LIFT_DEG);
+  if (options.beatRateBph !== undefined) checkRange('The beat rate', options.beatRateBph, MIN_BPH, MAX_BPH);
+  return new Engine(options);
 }

@@ -2,6 +2,8 @@ export const SECONDS_PER_DAY = 86400;
 
 export const MIN_BPH = 3600;
 export const MAX_BPH = 72000;
+export const MIN_LIFT_DEG = 10;
+export const MAX_LIFT_DEG = 90;
 export const MIN_SAMPLE_RATE = 8000;
 export const MAX_SAMPLE_RATE = 192000;
 

@@ -38,6 +38,8 @@ const LEVER_IMPACTS = [
 const STEPPER_IMPACTS = [{ at: 0, gain: 1 }];
 const ESCAPE_WHEEL_BEATS = 30;
 const UNLOCK_JITTER_SEC = 15e-6;
+/** A phone's microphone in a quiet room, turned down where the watch would otherwise clip. */
+const HISS_RMS = 0.001;
 const LOUDEST_RMS = 0.12;
 
 interface Resonance {
@@ -127,7 +129,7 @@ export function synthesize(scene: Scene = {}): Float32Array {
   if (source === 'silence') return out;
   const uniform = seededUniform(seed);
   const snr = 10 ** (snrDb / 20);
-  const hiss = LOUDEST_RMS / Math.max(1, snr);
+  const hiss = Math.min(HISS_RMS, LOUDEST_RMS / snr);
   if (source !== 'hiss') addBeats(out, scene, sampleRate, hiss * snr, uniform);
   for (let i = 0; i < out.length; i++) out[i]! += hiss * bell(uniform);
   return out.fill(0, 0, Math.round((scene.leadingSilenceSec ?? 0) * sampleRate));

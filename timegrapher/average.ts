@@ -1,0 +1,61 @@
+/** The average forgets after this many beats, so that it follows a watch that runs down. */
+const MEMORY_BEATS = 160;
+
+/** The mean loudness curve of one side of the beat, and how sure each of its points is. */
+export class BeatAverage {
+  readonly mean: Float32Array;
+  beats = 0;
+  private readonly variance: Float32Array;
+  private weight = 0;
+  private squaredWeight = 0;
+
+  constructor(length: number) {
+    this.mean = new Float32Array(length);
+    this.variance = new Float32Array(length);
+  }
+
+  add(loudness: Float32Array, offset: number, weight: number): void {
+    const { mean, variance } = this;
+    const kept = ++this.beats > MEMORY_BEATS ? 1 - 1 / MEMORY_BEATS : 1;
+    this.weight = kept * this.weight + weight;
+    this.squaredWeight = kept * kept * this.squaredWeight + weight * weight;
+    const share = weight / this.weight;
+    for (let i = 0, n = mean.length; i < n; i++) {
+      const old = mean[i]!;
+      const off = loudness[i + offset]! - old;
+      mean[i] = old + share * off;
+      variance[i] = (1 - share) * (variance[i]! + share * off * off);
+    }
+  }
+
+  /** The number of equally good beats that the average is worth. */
+  get effectiveBeats(): number {
+    return this.weight > 0 ? (this.weight * this.weight) / this.squaredWeight : 0;
+  }
+
+  /** The standard error of one point, taken over the points from `from` to before `to`. */
+  error(from: number, to: number): number {
+    return Math.sqrt(meanOf(this.variance, from, to) / Math.max(0.01, this.effectiveBeats - 1)) + 1e-6;
+  }
+
+  /** The loudness between beats, and the standard error of one point there. */
+  quiet(): { level: number; error: number } {
+    const errors = Math.sqrt(quantile(this.variance, 0.35) / Math.max(0.01, this.effectiveBeats - 1));
+    // Up to half the window may hold the beat, so the level is read low and corrected for the noise.
+    return { level: quantile(this.mean, 0.25) + 0.55 * errors, error: 1.08 * errors + 1e-6 };
+  }
+}
+
+export function meanOf(values: ArrayLike<number>, from: number, to: number): number {
+  let sum = 0;
+  for (let i = from; i < to; i++) sum += values[i]!;
+  return sum / (to - from);
+}
+
+/** From a sample of the values, since sorting is slow without a JIT. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  const stride = Math.ceil(values.length / 64);
+  const sample: number[] = [];
+  for (let i = 0; i < values.length; i += stride) sample.push(values[i]!);
+  return sample.sort((a, b) => a - b)[Math.floor(share * sample.length)] ?? 0;
+}

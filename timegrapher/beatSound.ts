@@ -1,0 +1,181 @@
+import { type History, QUIETEST_POWER } from './history';
+import { liftTimeSec } from './rates';
+
+/** The window has room for the long beat of a balance this weak, whichever impact is the loudest. */
+const WEAKEST_AMPLITUDE_DEG = 100;
+const MARGIN_SEC = 0.004;
+const MAX_NOISE_SEC = 0.04;
+/** The frames around the loudest impact in which each band's share of the tick is measured. */
+const IMPACT_FRAMES = 10;
+/** Four frames of Gaussian noise vary by this much, relative to their mean squared. */
+const GAUSSIAN_ROUGHNESS = 0.5;
+
+/** Where a beat is looked at, in frames. */
+export interface BeatWindow {
+  length: number;
+  /** The place of the loudest impact. */
+  anchor: number;
+  /** A beat is looked for this far to either side of where it is expected. */
+  reach: number;
+  /** The stretch before the window that gives the noise level. */
+  noise: number;
+}
+
+export function beatWindow(
+  periodSec: number,
+  liftAngleDeg: number,
+  reachSec: number,
+  frameRate: number,
+): BeatWindow {
+  const liftSec = Math.min(0.13 * periodSec, liftTimeSec(WEAKEST_AMPLITUDE_DEG, liftAngleDeg, periodSec));
+  const anchor = Math.round((liftSec + MARGIN_SEC) * frameRate);
+  return {
+    anchor,
+    length: anchor + Math.round((0.6 * liftSec + MARGIN_SEC) * frameRate),
+    reach: Math.ceil(reachSec * frameRate),
+    noise: 4 * Math.round((Math.min(MAX_NOISE_SEC, 0.15 * periodSec) * frameRate) / 4),
+  };
+}
+
+/** What one band is worth for hearing this watch. */
+export interface BandProfile {
+  /** The loudest impact's power over the noise. */
+  snr: number;
+  /** The noise level at which that holds. */
+  noise: number;
+  /** 1 for hiss, and more for buzz and crackle. */
+  roughness: number;
+}
+
+/** Collects each band's profile. It averages logarithms, which a knock hardly moves. */
+export class BandSurvey {
+  private readonly sums: BandProfile[];
+  private beats = 0;
+
+  constructor(bandCount: number) {
+    this.sums = Array.from({ length: bandCount }, () => ({ snr: 0, noise: 0, roughness: 0 }));
+  }
+
+  add(bands: BandProfile[]): void {
+    bands.forEach(({ snr, noise, roughness }, b) => {
+      const sum = this.sums[b]!;
+      sum.snr += Math.log(1 + snr / 2);
+      sum.noise += Math.log(noise);
+      sum.roughness += Math.log(roughness);
+    });
+    this.beats++;
+  }
+
+  profiles(): BandProfile[] {
+    const mean = (sum: number) => Math.exp(sum / Math.max(1, this.beats));
+    return this.sums.map(({ snr, noise, roughness }) => ({
+      snr: Math.max(0.003, 2 * (mean(snr) - 1)),
+      noise: mean(noise),
+      roughness: Math.max(1, mean(roughness)),
+    }));
+  }
+}
+
+function measureBand(power: Float32Array, start: number, window: BeatWindow): BandProfile {
+  let sum = 0;
+  let squares = 0;
+  for (let i = start, end = start + window.noise; i < end; i += 4) {
+    const cell = power[i]! + power[i + 1]! + power[i + 2]! + power[i + 3]!;
+    sum += cell;
+    squares += cell * cell;
+  }
+  const noise = Math.max(QUIETEST_POWER, sum / window.noise);
+  const from = start + window.noise + window.reach + window.anchor - IMPACT_FRAMES / 2;
+  let impact = 0;
+  for (let i = from; i < from + IMPACT_FRAMES; i++) impact += power[i]!;
+  const variance = squares / (4 * window.noise * noise * noise) - 1;
+  return {
+    snr: impact / IMPACT_FRAMES / noise - 1,
+    noise,
+    roughness: Math.max(0.1, variance / GAUSSIAN_ROUGHNESS),
+  };
+}
+
+/** In proportion to the signal while that is faint. Loud bands share alike, so that no one resonance rules. */
+function bandWeight(usual: BandProfile, noiseNow: number): number {
+  const snr = usual.snr * Math.min(1, (1.5 * usual.noise) / noiseNow);
+  return snr / (1 + 0.05 * snr) / usual.roughness ** 2;
+}
+
+/** Cuts single beats out of the history, as one curve that makes the most of all bands. */
+export class BeatReader {
+  /** The logarithm of 1 + power over noise, from `reach` frames before the window to as many after it. */
+  readonly loudness: Float32Array;
+  private readonly mix: Float32Array;
+
+  constructor(
+    private readonly history: History,
+    private readonly window: BeatWindow,
+  ) {
+    this.loudness = new Float32Array(window.length + 2 * window.reach);
+    this.mix = new Float32Array(this.loudness.length + 2);
+  }
+
+  /** Of measuring, reading and averaging one beat, in the units of `Work`. */
+  get cost(): number {
+    return (
+      30 +
+      this.history.power.length * (0.015 * this.window.noise + 0.03 * this.mix.length) +
+      0.15 * this.mix.length
+    );
+  }
+
+  /** How much sound is needed before and after a beat's loudest impact. */
+  get leadSec(): number {
+    return (this.window.noise + this.window.reach + this.window.anchor + 2) / this.history.frameRate;
+  }
+
+  get tailSec(): number {
+    return (this.window.length - this.window.anchor + this.window.reach + 3) / this.history.frameRate;
+  }
+
+  /** Measures the bands of the beat expected at a moment. */
+  measure(timeSec: number): BandProfile[] {
+    const start = this.startIndex(timeSec);
+    return this.history.power.map((power) => measureBand(power, start, this.window));
+  }
+
+  /** Fills `loudness` with that beat. */
+  read(timeSec: number, now: BandProfile[], usual: BandProfile[]): void {
+    const { mix, loudness } = this;
+    const weights = usual.map((profile, b) => bandWeight(profile, now[b]!.noise));
+    const least = 0.08 * Math.max(...weights);
+    const start = this.startIndex(timeSec) + this.window.noise - 1;
+    let total = 0;
+    mix.fill(0);
+    weights.forEach((weight, b) => {
+      if (weight < least) return;
+      addScaled(mix, this.history.power[b]!, start, weight / now[b]!.noise);
+      total += weight;
+    });
+    // A quadratic spline shifts by the fraction of a frame, and smooths about equally for every fraction.
+    const frame = timeSec * this.history.frameRate;
+    const shift = frame - Math.round(frame);
+    const before = (0.5 * (0.5 - shift) ** 2) / total;
+    const after = (0.5 * (0.5 + shift) ** 2) / total;
+    const middle = 1 / total - before - after;
+    const { log } = Math;
+    let a = mix[0]!;
+    let b = mix[1]!;
+    for (let i = 0, n = loudness.length; i < n; i++) {
+      const c = mix[i + 2]!;
+      loudness[i] = log(1 + before * a + middle * b + after * c);
+      a = b;
+      b = c;
+    }
+  }
+
+  private startIndex(timeSec: number): number {
+    const { anchor, reach, noise } = this.window;
+    return this.history.indexOf(Math.round(timeSec * this.history.frameRate) - anchor - reach - noise);
+  }
+}
+
+function addScaled(into: Float32Array, from: Float32Array, start: number, scale: number): void {
+  for (let i = 0, j = start, n = into.length; i < n; i++, j++) into[i]! += scale * from[j]!;
+}

@@ -1,0 +1,155 @@
+import type { Landmarks } from './anatomy';
+import type { BeatAverage } from './average';
+
+/** Neighbouring frames share their noise, so a sum over many varies this much more than if they did not. */
+export const NOISE_CORRELATION = 2;
+/** The front of a beat is its unlock and impulse. Unlike the drop, they hardly move with the escape wheel. */
+const FRONT_SHARE = 0.7;
+const MAX_FRONT_FRAMES = 56;
+const FRONT_REACH = 5;
+/** The filters spread an onset over this many frames. */
+const RISE_FRAMES = 3;
+
+interface Front {
+  /** The first frame of the window that is compared. */
+  from: number;
+  /** The loudness expected there, with `FRONT_REACH` more frames at each end. */
+  shape: Float32Array;
+}
+
+/** One beat held against a template. Curves run over the lags from `-reach` to `reach`. */
+export interface Match {
+  /** In standard deviations of the noise times the square root of `information`. */
+  whole: Float64Array;
+  /** Highest where the front of the beat fits best. It covers fewer lags. */
+  front: Float64Array | null;
+  /** The squared signal-to-noise ratio that a beat as loud as the template has in this beat's noise. */
+  information: number;
+  /** The variance of what the template leaves unexplained. */
+  misfit: number;
+}
+
+function smooth(values: Float32Array): void {
+  let previous = values[0]!;
+  for (let i = 1, last = values.length - 1; i < last; i++) {
+    const current = values[i]!;
+    values[i] = 0.25 * (previous + values[i + 1]!) + 0.5 * current;
+    previous = current;
+  }
+}
+
+function frontOf({ mean }: BeatAverage, level: number, { unlock, drop }: Landmarks): Front {
+  const silentUntil = Math.round(unlock) - RISE_FRAMES;
+  const from = Math.max(0, silentUntil - FRONT_REACH);
+  const to = Math.round(unlock + Math.min(MAX_FRONT_FRAMES, FRONT_SHARE * (drop - unlock)));
+  const shape = Float32Array.from({ length: to - from + 2 * FRONT_REACH }, (_, i) => {
+    const frame = from - FRONT_REACH + i;
+    return frame < silentUntil ? level : Math.max(level, mean[frame] ?? 0);
+  });
+  return { from, shape };
+}
+
+/** What one side of the beat sounds like, cleaned of the noise in its average. */
+export class Template {
+  /** How far the loudest point stands above the noise of the average, in standard errors. */
+  readonly prominence: number;
+  readonly peak: number;
+  private readonly shape: Float32Array;
+  private readonly front: Front | null;
+  private readonly from: number;
+  private readonly to: number;
+  private readonly sum: number;
+  private readonly energy: number;
+
+  constructor(average: BeatAverage, landmarks?: Landmarks) {
+    const { level, error } = average.quiet();
+    const shape = average.mean.map((value) => value - level);
+    this.front = landmarks ? frontOf(average, level, landmarks) : null;
+    // A noisy template would match the noise that it was made from, so the fainter, the more it is smoothed.
+    const passes = Math.min(6, Math.floor(((25 * error) / Math.max(error, ...shape)) ** 2 / 2));
+    for (let pass = 0; pass < passes; pass++) smooth(shape);
+    const smoothedError = error / (1 + 1.6 * passes) ** 0.25;
+    this.peak = Math.max(...shape.subarray(3, -3));
+    this.prominence = this.peak / smoothedError;
+    const floor = Math.min(0.5 * this.peak, Math.max(2 * smoothedError, 0.02 * this.peak));
+    let [from, to, sum, energy] = [shape.length, 0, 0, 0];
+    for (let i = 0; i < shape.length; i++) {
+      const raw = shape[i]!;
+      const value = raw > floor && i > 2 && i < shape.length - 3 ? raw - (floor * floor) / raw : 0;
+      shape[i] = value;
+      if (value === 0) continue;
+      from = Math.min(from, i);
+      to = i + 1;
+      sum += value;
+      energy += value * value;
+    }
+    [this.shape, this.from, this.to, this.sum] = [shape, from, to, sum];
+    this.energy = energy - (sum * sum) / shape.length + 1e-12;
+  }
+
+  get taps(): number {
+    return Math.max(0, this.to - this.from);
+  }
+
+  /** The squared signal-to-noise ratio of the front's sharp rises, in a beat whose frames have this variance. */
+  frontInformation(variance: number): number {
+    const shape = this.front?.shape ?? [];
+    let energy = 0;
+    for (let i = RISE_FRAMES; i < shape.length; i++)
+      energy += Math.max(0, shape[i]! - shape[i - RISE_FRAMES]!) ** 2;
+    return energy / (NOISE_CORRELATION * variance);
+  }
+
+  match(loudness: Float32Array, reach: number, withFront: boolean): Match {
+    const { shape, from, to, energy } = this;
+    const length = shape.length;
+    let sum = 0;
+    let squares = 0;
+    for (let i = reach, end = reach + length; i < end; i++) {
+      const value = loudness[i]!;
+      sum += value;
+      squares += value * value;
+    }
+    const whole = new Float64Array(2 * reach + 1);
+    const offset = (this.sum * sum) / length;
+    let best = 0;
+    for (let lag = 0; lag <= 2 * reach; lag++) {
+      let product = -offset;
+      for (let i = from, j = from + lag; i < to; i++, j++) product += shape[i]! * loudness[j]!;
+      whole[lag] = product;
+      if (product > best) best = product;
+    }
+    const misfit = Math.max(1e-3, (squares - (sum * sum) / length - (best * best) / energy) / length);
+    const scale = 1 / (NOISE_CORRELATION * misfit);
+    for (let lag = 0; lag <= 2 * reach; lag++) whole[lag]! *= scale;
+    const front =
+      withFront && this.front ? this.matchFront(loudness, reach, this.front).map((fit) => fit * scale) : null;
+    return { whole, front, information: energy * scale, misfit };
+  }
+
+  /** Least squares over a fixed stretch of the beat, with the template moved along it. */
+  private matchFront(loudness: Float32Array, reach: number, { from, shape }: Front): Float64Array {
+    const curve = new Float64Array(2 * FRONT_REACH + 1);
+    const length = shape.length - 2 * FRONT_REACH;
+    for (let lag = 0; lag < curve.length; lag++) {
+      let squares = 0;
+      for (let i = from + reach, end = i + length, j = 2 * FRONT_REACH - lag; i < end; i++, j++) {
+        const off = loudness[i]! - shape[j]!;
+        squares += off * off;
+      }
+      curve[lag] = -squares;
+    }
+    return curve;
+  }
+}
+
+/** The lag of a curve's top within `within` frames of lag 0, between frames. Null where it only climbs to the edge. */
+export function topOf(curve: Float64Array, within: number): { lag: number; height: number } | null {
+  const reach = (curve.length - 1) / 2;
+  const span = Math.min(reach, Math.ceil(within));
+  let top = reach - span;
+  for (let i = top; i <= reach + span; i++) if (curve[i]! > curve[top]!) top = i;
+  if (Math.abs(top - reach) === span) return null;
+  const [before, height, after] = [curve[top - 1]!, curve[top]!, curve[top + 1]!];
+  return { lag: top - reach + (0.5 * (before - after)) / (before - 2 * height + after - 1e-12), height };
+}
