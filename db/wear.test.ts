@@ -2,14 +2,16 @@ import { wearEntryId } from '../records/wear';
 import { openStore, watchFields } from '../testing/store';
 import { listRecords } from './records';
 import { saveWatch } from './watches';
-import { deleteWearDay, listWearDays, saveWearDay } from './wear';
+import { deleteWearDay, getWearDay, listWearDays, saveWearDay } from './wear';
 
 const [FIRST, SECOND] = ['2026-03-01', '2026-03-02'];
 let store;
 let watchId;
 
-const log = (date, note, replacing) =>
-  store.write((tx) => saveWearDay(tx, watchId, { date, note }, replacing));
+const log = (date, note, editedDate) =>
+  store.write(async (tx) =>
+    saveWearDay(tx, watchId, { date, note }, editedDate && (await getWearDay(tx, watchId, editedDate))),
+  );
 const days = () => store.read((db) => listWearDays(db, watchId));
 const ids = async () => (await store.read((db) => listRecords(db, 'wearEntry', watchId))).map(({ id }) => id);
 
@@ -30,6 +32,12 @@ test('an edit replaces the note, and can clear it', async () => {
   expect(await days()).toEqual([{ date: FIRST, note: 'Office' }]);
   await log(FIRST, null, FIRST);
   expect(await days()).toEqual([{ date: FIRST, note: null }]);
+});
+
+test('an edit keeps a note that arrived while its form was open', async () => {
+  await log(FIRST, 'Dinner');
+  await store.write((tx) => saveWearDay(tx, watchId, { date: FIRST, note: 'Office' }, { date: FIRST, note: null }));
+  expect(await days()).toEqual([{ date: FIRST, note: 'Dinner\nOffice' }]);
 });
 
 test('a new date moves the entry to that date’s id', async () => {

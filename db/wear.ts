@@ -19,18 +19,20 @@ export async function getWearDay(reader: Reader, watchId: string, date: string):
 }
 
 /**
- * Logs a day, adding to the note that it may have. With `replacing`, this is an edit of that day, which moves
- * if the date differs. Nothing is written if the notes together would be too long.
+ * Logs a day, adding to the note that it may have. With `replacing`, this is an edit of that day as the owner saw it,
+ * which moves if the date differs. A note that has arrived since is kept too. Nothing is written if the notes together would be too long.
  */
 export async function saveWearDay(
   tx: Transaction,
   watchId: string,
   { date, note }: WearDay,
-  replacing?: string,
+  replacing?: WearDay,
 ): Promise<'saved' | 'noteTooLong'> {
-  const replaced = replacing === undefined ? [] : await entriesOn(tx, watchId, replacing);
-  const joined = date === replacing ? [] : await entriesOn(tx, watchId, date);
-  const merged = mergeNotes([...joined.map((entry) => entry.note), note]);
+  const replaced = replacing === undefined ? [] : await entriesOn(tx, watchId, replacing.date);
+  const joined = date === replacing?.date ? [] : await entriesOn(tx, watchId, date);
+  const current = toWearDays(replaced)[0]?.note;
+  const unseen = current === replacing?.note ? null : current;
+  const merged = mergeNotes([...joined.map((entry) => entry.note), unseen, note]);
   if (merged !== null && merged.length > MAX_NOTE_LENGTH) return 'noteTooLong';
 
   const id = await tx.save('wearEntry', { watchId, date, note: merged }, wearEntryId(watchId, date));

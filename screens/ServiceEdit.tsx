@@ -5,15 +5,16 @@ import Button from '../components/Button';
 import Choices from '../components/Choices';
 import FormField from '../components/FormField';
 import Page from '../components/Page';
+import StoredEntry from '../components/wear/StoredEntry';
 import { useProEntry } from '../components/wear/useProEntry';
 import { deviceCurrency, useLocale } from '../context/locale';
+import { getRecord } from '../db/records';
 import type { ScreenProps } from '../navigation/routes';
-import { SERVICE_KINDS } from '../records/shapes';
+import { SERVICE_KINDS, type ServiceEntry } from '../records/shapes';
 import { toLocalDay } from '../records/time';
 import { serviceForm } from '../records/wearAndServiceForms';
 
-export default function ServiceEdit({ route }: ScreenProps<'ServiceEdit'>) {
-  const { watchId, stored } = route.params;
+function Form({ watchId, stored }: { watchId: string; stored?: ServiceEntry }) {
   const { t, format } = useLocale();
   const [today] = useState(() => toLocalDay(Date.now()));
   const { control, handleSubmit, formState } = useForm({
@@ -70,5 +71,15 @@ export default function ServiceEdit({ route }: ScreenProps<'ServiceEdit'>) {
         />
       )}
     </Page>
+  );
+}
+
+export default function ServiceEdit({ route }: ScreenProps<'ServiceEdit'>) {
+  const { watchId, entryId } = route.params;
+  if (entryId === undefined) return <Form watchId={watchId} />;
+  return (
+    <StoredEntry title="service.edit" id={entryId} read={(db) => getRecord(db, 'serviceEntry', entryId)}>
+      {(stored) => <Form watchId={watchId} stored={stored} />}
+    </StoredEntry>
   );
 }

@@ -56,7 +56,7 @@ export default function WearAndService({ navigation, route }: ScreenProps<'WearA
               </View>
               <ServiceHistory
                 entries={service}
-                onOpen={(stored) => navigation.navigate('ServiceEdit', { watchId, stored })}
+                onOpen={(entryId) => navigation.navigate('ServiceEdit', { watchId, entryId })}
               />
               <Section title={t('wear.log')}>{wear.length === 0 && <Tip>{t('wear.none')}</Tip>}</Section>
             </>
@@ -67,7 +67,7 @@ export default function WearAndService({ navigation, route }: ScreenProps<'WearA
       renderItem={({ date, note }) => (
         <Row
           title={format.day(date)}
-          onPress={() => navigation.navigate('WearEdit', { watchId, stored: { date, note } })}
+          onPress={() => navigation.navigate('WearEdit', { watchId, date })}
         >
           <NotePreview note={note} />
         </Row>

@@ -4,16 +4,17 @@ import { useForm, useWatch } from 'react-hook-form';
 import Button from '../components/Button';
 import FormField from '../components/FormField';
 import Page from '../components/Page';
+import StoredEntry from '../components/wear/StoredEntry';
 import { useProEntry } from '../components/wear/useProEntry';
 import { useLocale } from '../context/locale';
 import { useRecords } from '../context/useRecords';
 import { deleteWearDay, getWearDay, saveWearDay } from '../db/wear';
 import type { ScreenProps } from '../navigation/routes';
 import { toLocalDay } from '../records/time';
+import type { WearDay } from '../records/wear';
 import { wearForm } from '../records/wearAndServiceForms';
 
-export default function WearEdit({ route }: ScreenProps<'WearEdit'>) {
-  const { watchId, stored } = route.params;
+function Form({ watchId, stored }: { watchId: string; stored?: WearDay }) {
   const { t, format } = useLocale();
   const [today] = useState(() => toLocalDay(Date.now()));
   // After a flight west, a day that is already logged can lie ahead.
@@ -32,7 +33,7 @@ export default function WearEdit({ route }: ScreenProps<'WearEdit'>) {
 
   const save = handleSubmit((day) =>
     entry.save(async (tx) => {
-      const outcome = await saveWearDay(tx, watchId, day, stored?.date);
+      const outcome = await saveWearDay(tx, watchId, day, stored);
       if (outcome !== 'saved') setError('note', { message: outcome });
       return outcome === 'saved';
     }),
@@ -60,5 +61,15 @@ export default function WearEdit({ route }: ScreenProps<'WearEdit'>) {
         />
       )}
     </Page>
+  );
+}
+
+export default function WearEdit({ route }: ScreenProps<'WearEdit'>) {
+  const { watchId, date } = route.params;
+  if (date === undefined) return <Form watchId={watchId} />;
+  return (
+    <StoredEntry title="wear.edit" id={`${watchId}/${date}`} read={(db) => getWearDay(db, watchId, date)}>
+      {(stored) => <Form watchId={watchId} stored={stored} />}
+    </StoredEntry>
   );
 }

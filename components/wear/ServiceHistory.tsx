@@ -9,7 +9,7 @@ import NotePreview from './NotePreview';
 
 interface Props {
   entries: readonly ServiceEntry[];
-  onOpen(entry: ServiceEntry): void;
+  onOpen(entryId: string): void;
 }
 
 export default function ServiceHistory({ entries, onOpen }: Props) {
@@ -26,7 +26,7 @@ export default function ServiceHistory({ entries, onOpen }: Props) {
             entry.provider,
             entry.cost && format.money(entry.cost, entry.currency),
           ]}
-          onPress={() => onOpen(entry)}
+          onPress={() => onOpen(entry.id)}
         >
           <NotePreview note={entry.notes} />
         </Row>

@@ -5,8 +5,6 @@ import WearAndService from '../../screens/WearAndService';
 import PositionRates from '../../screens/PositionRates';
 import ServiceEdit from '../../screens/ServiceEdit';
 import WearEdit from '../../screens/WearEdit';
-import type { ServiceEntry } from '../../records/shapes';
-import type { WearDay } from '../../records/wear';
 import type { Screens } from '../routes';
 
 export type PlainRoutes = {
@@ -14,8 +12,8 @@ export type PlainRoutes = {
   Reminders: undefined;
   ReferenceClock: undefined;
   WearAndService: { watchId: string };
-  WearEdit: { watchId: string; stored?: WearDay };
-  ServiceEdit: { watchId: string; stored?: ServiceEntry };
+  WearEdit: { watchId: string; date?: string };
+  ServiceEdit: { watchId: string; entryId?: string };
   PositionRates: { watchId: string };
 };
 
