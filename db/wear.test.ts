@@ -36,7 +36,9 @@ test('an edit replaces the note, and can clear it', async () => {
 
 test('an edit keeps a note that arrived while its form was open', async () => {
   await log(FIRST, 'Dinner');
-  await store.write((tx) => saveWearDay(tx, watchId, { date: FIRST, note: 'Office' }, { date: FIRST, note: null }));
+  await store.write((tx) =>
+    saveWearDay(tx, watchId, { date: FIRST, note: 'Office' }, { date: FIRST, note: null }),
+  );
   expect(await days()).toEqual([{ date: FIRST, note: 'Dinner\nOffice' }]);
 });
 

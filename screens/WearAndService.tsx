@@ -65,10 +65,7 @@ export default function WearAndService({ navigation, route }: ScreenProps<'WearA
       }
       items={query.data?.wear.map((day) => ({ ...day, id: day.date }))}
       renderItem={({ date, note }) => (
-        <Row
-          title={format.day(date)}
-          onPress={() => navigation.navigate('WearEdit', { watchId, date })}
-        >
+        <Row title={format.day(date)} onPress={() => navigation.navigate('WearEdit', { watchId, date })}>
           <NotePreview note={note} />
         </Row>
       )}

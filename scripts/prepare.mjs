@@ -2,11 +2,19 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const command = process.env.npm_command;
-const project = process.env.npm_config_local_prefix ?? '.';
+const globally = process.env.npm_config_global === 'true';
 
-// npm also runs this after installing the checkout's own dependencies. For a git URL, the project is the one being installed into.
-const ownInstall = command !== 'pack' && command !== 'publish' && realpathSync(project) === realpathSync('.');
+// npm would finish by linking the command to a clone that it then deletes. It sets this variable while it prepares one.
+if (globally && process.env._PACOTE_NO_PREPARE_) {
+  console.error('npm can’t install globally from a git URL. Use: npm install -g "./$(npm pack GIT_URL)"');
+  process.exit(1);
+}
+
+// npm also runs this after installing the checkout's own dependencies. For a git URL, the prefix is the project being installed into.
+const ownInstall =
+  !globally &&
+  ['ci', 'install'].includes(process.env.npm_command ?? '') &&
+  realpathSync(process.env.npm_config_local_prefix ?? '.') === realpathSync('.');
 
 if (!ownInstall) {
   // Standard output belongs to `npm pack`, which prints the file's name there.
@@ -17,7 +25,7 @@ if (!ownInstall) {
       // The packed web app must talk to the server that serves it, whatever address this machine develops against.
       EXPO_PUBLIC_SERVER_URL: undefined,
       EXPO_NO_DOTENV: '1',
-      // The build's tools go into this folder, even when the package is being installed globally.
+      // The build's tools go into this folder, even for `npm install -g .`.
       npm_config_global: 'false',
     },
   });
