@@ -12,8 +12,8 @@ export async function microphonePermission(): Promise<MicrophonePermission> {
 /** Asks for permission if it has to. */
 export async function openMicrophone(onSound: SoundHandler): Promise<OpenedMicrophone> {
   if (!window.isSecureContext) return { problem: 'insecure' };
-  // Long output buffers are the least likely to drop sound on a busy machine.
-  const context = new AudioContext({ latencyHint: 'playback' });
+  // The default latency keeps step with the microphone. At a longer one, Chromium slips silence in when it is busy.
+  const context = new AudioContext();
   try {
     await context.audioWorklet.addModule('/microphoneWorklet.js');
     const collector = new AudioWorkletNode(context, 'microphone', { numberOfOutputs: 0 });

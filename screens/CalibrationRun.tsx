@@ -89,7 +89,13 @@ export default function CalibrationRun({ navigation, route }: ScreenProps<'Calib
     >
       <AppText centred>{t(`calibration.${reference}.steps`, limits)}</AppText>
       <RateField form={form} label={t('calibration.knownRate')} hint={t(`calibration.${reference}.known`)} />
-      <Instrument listener={listener} calibration={null} goalSec={goalSec} onStart={start} />
+      <Instrument
+        listener={listener}
+        calibration={null}
+        goalSec={goalSec}
+        hint={hasTake && !longEnough ? t('calibration.refused.tooShort', limits) : undefined}
+        onStart={start}
+      />
       <Tip>{t('calibration.uncorrected')}</Tip>
       <PlacementTips />
     </Page>

@@ -1,6 +1,7 @@
 import { useLocale } from '../../context/locale';
 import AppText from '../AppText';
 import Button from '../Button';
+import FreeUses from '../FreeUses';
 import Page from '../Page';
 import Row from '../Row';
 import Tip from '../Tip';
@@ -23,6 +24,7 @@ export default function CoachIntro({ onBegin }: { onBegin(): unknown }) {
       {PREPARATIONS.map(({ name, icon }) => (
         <Row key={name} icon={icon} title={t(`coach.${name}`)} lines={[t(`coach.${name}Why`)]} />
       ))}
+      <FreeUses feature="coach" />
       <Tip>{`${t('caveats.acoustic')} ${t('timegrapher.tips.limits')}`}</Tip>
     </Page>
   );

@@ -31,21 +31,22 @@ export default function CoachStep({ watchId, position, onMeasured }: Props) {
   const hasTake = useStore(listener.state, ({ take }) => take !== null);
   const take = useStore(listener.state, (state) => (state.listening ? null : state.take));
   const measurement = take && corrected(take.measurement, calibration);
-  useTakeGuard(hasTake || step > 1);
+  const usable = measurement && !measurement.unreliable;
+  const mayDiscard = useTakeGuard(hasTake || step > 1);
 
   const start = async () => {
+    if (usable && !(await mayDiscard())) return;
     const escapement = await appStore().read((reader) => getEscapement(reader, watchId));
     await listener.start({ ...escapement, stopAfterSec: GOOD_SEC });
   };
 
-  const next: Action | null =
-    measurement && !measurement.unreliable
-      ? {
-          label: t(step < COACH_POSITIONS.length ? 'coach.continue' : 'coach.finish'),
-          icon: 'arrow-forward',
-          onPress: () => onMeasured(measurement.rateSecPerDay),
-        }
-      : null;
+  const next: Action | null = usable
+    ? {
+        label: t(step < COACH_POSITIONS.length ? 'coach.continue' : 'coach.finish'),
+        icon: 'arrow-forward',
+        onPress: () => onMeasured(measurement.rateSecPerDay),
+      }
+    : null;
 
   return (
     <Page

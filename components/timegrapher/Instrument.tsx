@@ -20,16 +20,26 @@ interface Props {
   /** Null shows the rate as it is heard. */
   calibration: Calibration | null;
   goalSec?: number;
-  /** Replaces the advice under the figures. */
+  /** Replaces whatever is said under the figures. */
   message?: string;
+  /** Is said there when nothing is the matter. */
+  hint?: string;
   onStart(): unknown;
 }
 
 /** The timegrapher's face, as the Timegrapher, the coach and calibration all show it. */
-export default function Instrument({ listener, calibration, goalSec = GOOD_SEC, message, onStart }: Props) {
+export default function Instrument({
+  listener,
+  calibration,
+  goalSec = GOOD_SEC,
+  message,
+  hint,
+  onStart,
+}: Props) {
   const { t } = useLocale();
   const state = useStore(listener.state);
   const { standing, measurement, quality, stableSec, messages } = toDisplay(state);
+  const advice = messages.map(({ key }) => t(key)).join(' ');
   const urgent = message === undefined && messages.some((each) => each.urgent);
 
   return (
@@ -56,7 +66,7 @@ export default function Instrument({ listener, calibration, goalSec = GOOD_SEC, 
       <SettlingScale stableSec={Math.floor(stableSec)} goalSec={goalSec} />
       <View aria-live="polite" style={styles.advice}>
         <AppText kind={urgent || message ? 'label' : 'small'} tone={urgent ? 'warning' : 'ink'} centred>
-          {message ?? messages.map(({ key }) => t(key)).join(' ')}
+          {message ?? (urgent ? advice : (hint ?? advice))}
         </AppText>
       </View>
       <Scope listener={listener} />

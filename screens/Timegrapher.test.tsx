@@ -1,0 +1,314 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
+import { Profiler } from 'react';
+import { StyleSheet } from 'react-native';
+import App from '../App';
+import { appStore } from '../context/appStore';
+import { calibrationSetting } from '../context/calibration';
+import { saveSetting } from '../context/settings';
+import { typedCalibration } from '../records/calibration';
+import { figureText, figureValue, measure, play, setAppState, starve, stored } from '../testing/listening';
+import { isRecording, phoneMicrophone } from '../testing/native/audio';
+import { openApp, seedWatch, tap, type } from '../testing/phoneApp';
+import { resultAt } from '../testing/takes';
+
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-keep-awake', () => {
+  const locks = { activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() };
+  const { useEffect } = jest.requireActual('react');
+  const useKeepAwake = () => useEffect(() => (locks.activateKeepAwakeAsync(), locks.deactivateKeepAwake), []);
+  return { ...locks, useKeepAwake };
+});
+
+const FAST = { seconds: 23, rateSecPerDay: 10, beatErrorMs: 0.4, amplitudeDeg: 270 };
+const SLOW = { seconds: 13, rateSecPerDay: -4, seed: 2 };
+const NO_RATE = '– –.–';
+
+const rateWeight = () => StyleSheet.flatten(screen.getByTestId('rate').props.style).fontWeight;
+
+async function startOn(fields) {
+  const watchId = await seedWatch(fields);
+  await openApp('Timegrapher', { watchId });
+  await tap('Start');
+  await screen.findByText('Listening…');
+  return watchId;
+}
+
+async function settleOnTab() {
+  await openApp();
+  await tap('Timegrapher', 'tab');
+  await measure(FAST, 13);
+}
+
+describe('measuring', () => {
+  test('a reading goes from provisional to good, and looks firm only once it has settled', async () => {
+    await startOn();
+    await play(FAST, 0, 6);
+    screen.getByText('Provisional');
+    expect(figureText('rate')).toMatch(/^≈\s\+\d+$/);
+    expect(rateWeight()).toBe('300');
+    expect(screen.queryByRole('button', { name: 'Save result' })).toBeNull();
+
+    await play(FAST, 6, 13);
+    screen.getByText('Signal: weak');
+    expect(rateWeight()).toBe('900');
+
+    await play(FAST, 13);
+    screen.getByText('Signal: good');
+    screen.getByText(/^±0\.\d s\/day · uncalibrated/);
+    expect(figureValue('rate')).toBeCloseTo(10, 0);
+    expect(figureText('beatError')).toBe('0.4 ms');
+    expect(figureValue('amplitude')).toBeCloseTo(270, -1);
+  });
+
+  test('a withheld figure is a dash with its reason', async () => {
+    await startOn();
+    await play({ seconds: 13, impacts: [{ at: 1, gain: 1 }] });
+    expect(figureText('amplitude')).toBe('—');
+    expect(screen.getAllByText(/^unlock (unclear|too faint)$/)).not.toEqual([]);
+  });
+
+  test('within 3 s of the ticking stopping, the figures are no longer live', async () => {
+    await startOn();
+    await play({ ...FAST, seconds: 16, stopAtSec: 13 });
+    screen.getByText('No longer live');
+    expect(rateWeight()).toBe('300');
+  });
+
+  test('a watch that is regulated mid-run restarts the reading, which says so', async () => {
+    await startOn();
+    await play({ seconds: 24, rateSecPerDay: 60, step: { atSec: 13, rateSecPerDay: -20 } });
+    screen.getByText(/so the reading restarted/);
+    expect(figureText('rate')).toMatch(/−(19|20)/);
+  });
+
+  test('every buffer is drawn, while the screen renders only as the figures change', async () => {
+    const onRender = jest.fn();
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App />
+      </Profiler>,
+    );
+    await tap('Timegrapher', 'tab');
+    await tap('Start');
+    fireEvent(await screen.findByLabelText(/^Paper trace/), 'layout', {
+      nativeEvent: { layout: { width: 330 } },
+    });
+    await play(FAST, 0, 5);
+    const [trace, wave] = screen
+      .UNSAFE_getAllByType('SkiaPoints')
+      .slice(-2)
+      .map(({ props }) => props.points);
+
+    onRender.mockClear();
+    const pictures = new Set();
+    for (let tenth = 50; tenth < 70; tenth++) {
+      const before = wave.get();
+      await play(FAST, tenth / 10, (tenth + 1) / 10);
+      while (wave.get() === before) await act(() => new Promise(requestAnimationFrame));
+      pictures.add(JSON.stringify(wave.get()));
+    }
+    expect(pictures.size).toBe(20);
+    expect(trace.get().length).toBeGreaterThan(40);
+    expect(onRender.mock.calls.length).toBeLessThanOrEqual(5);
+  });
+
+  test('the figures are explained without stopping the measurement', async () => {
+    await startOn();
+    await tap('What the figures mean');
+    screen.getByText(/250° to 310° is usual/);
+    expect(isRecording()).toBe(true);
+  });
+});
+
+describe('saving', () => {
+  test('a result is saved once, and the next position is one tap away', async () => {
+    await saveSetting(calibrationSetting, typedCalibration(-2, 0));
+    const watchId = await startOn();
+    await play(FAST, 0, 13);
+    expect(figureValue('rate')).toBeCloseTo(8, 0);
+    await tap('Save result');
+    expect(isRecording()).toBe(false);
+    await tap('Save');
+    await screen.findByText('Saved to Diver: Dial up.');
+    expect(screen.queryByRole('button', { name: 'Save result' })).toBeNull();
+
+    await tap('Next: Dial down');
+    await screen.findByText('Listening…');
+    await play(SLOW);
+    await tap('Save result');
+    await tap('Save');
+    await screen.findByText('over 2 positions');
+    const made = { clockCorrectionSecPerDay: -2, liftAngleDeg: 52, quality: 'weak' };
+    expect(await stored('timegrapherResult', watchId)).toMatchObject([
+      { ...made, position: 'dialUp', rateSecPerDay: expect.closeTo(8, 0) },
+      { ...made, position: 'dialDown', rateSecPerDay: expect.closeTo(-6, 0) },
+    ]);
+  });
+
+  test.each(['Back', 'Measure again'])('%s asks before an unsaved result is lost', async (control) => {
+    await startOn();
+    await play(FAST, 0, 13);
+    await tap('Stop');
+    await tap(control);
+    await tap('Keep it');
+    expect(figureValue('rate')).toBeCloseTo(10, 0);
+    await tap(control);
+    await tap('Discard');
+    await screen.findByText(control === 'Back' ? 'Add a watch' : 'Listening…');
+  });
+
+  test('from the tab, saving asks which watch it was and converts the amplitude', async () => {
+    await seedWatch({ name: 'Diver' });
+    const watchId = await seedWatch({ name: 'Pocket', liftAngleDeg: 39, beatRateBph: 18000 });
+    await settleOnTab();
+    screen.getByText('assumes 52°');
+    await tap('Save result');
+    await type('Search', 'pock');
+    await tap(/Pocket/);
+    await screen.findByText(/converted from a lift angle of 52° to this watch’s 39°/);
+    await tap('Crown down', 'radio');
+    await tap('Save 28,800 bph to this watch');
+    await tap('Save');
+    await screen.findByText('Saved to Pocket: Crown down.');
+    expect(await stored('timegrapherResult', watchId)).toMatchObject([
+      { position: 'crownDown', liftAngleDeg: 39, amplitudeDeg: expect.closeTo(202.5, -1) },
+    ]);
+    expect(await stored('watch')).toMatchObject([{ name: 'Diver' }, { beatRateBph: 28800 }]);
+
+    await tap('Measure another watch');
+    await screen.findByText('Ready');
+    expect(screen.queryByText(/Pocket/)).toBeNull();
+  });
+
+  test('with an empty collection, the watch is added along with the result', async () => {
+    await settleOnTab();
+    await tap('Save result');
+    await tap('Add a new watch');
+    await tap('Save');
+    await screen.findByText('This is required.');
+    await type('Name', 'Flea market find');
+    await tap('Save');
+    await screen.findByText('Saved to Flea market find: Dial up.');
+    const [watch] = await stored('watch');
+    expect(watch).toMatchObject({ beatRateBph: 28800, liftAngleDeg: 52 });
+    expect(await stored('timegrapherResult', watch.id)).toHaveLength(1);
+  });
+
+  test('results are listed by sitting, flagged when unreliable, and can be deleted', async () => {
+    const watchId = await seedWatch();
+    for (const result of [
+      resultAt(0, 'dialUp', 6),
+      resultAt(1, 'dialDown', -2),
+      resultAt(2, 'crownUp', 1500),
+    ])
+      await appStore().write((tx) => tx.save('timegrapherResult', { ...result, watchId }));
+    await openApp('WatchDetail', { watchId });
+    await screen.findByText('Unreliable: beyond ±1000 s/day');
+    await tap('All results');
+    expect(await screen.findByTestId('mean')).toHaveTextContent(/\+2\.0 s\/day/);
+    expect(screen.getByTestId('spread')).toHaveTextContent(/8\.0 s\/day/);
+    screen.getByText('Unreliable: beyond ±1000 s/day');
+
+    await tap(/^Delete the result .*Dial down$/);
+    await tap('Delete');
+    expect(await stored('timegrapherResult', watchId)).toMatchObject([
+      { position: 'dialUp' },
+      { position: 'crownUp' },
+    ]);
+  });
+});
+
+describe('the microphone', () => {
+  test('a denial is explained, and permission is checked again on the way back from settings', async () => {
+    phoneMicrophone.permission = 'denied';
+    await openApp('Timegrapher');
+    await screen.findByText('The microphone is blocked');
+    await tap('Open settings');
+    expect(openSettings).toHaveBeenCalledTimes(1);
+
+    await setAppState('background');
+    phoneMicrophone.permission = 'granted';
+    await setAppState('active');
+    await screen.findByRole('button', { name: 'Start' });
+    expect(screen.queryByText('The microphone is blocked')).toBeNull();
+  });
+
+  test.each([
+    ['granted', 'Listening…'],
+    ['denied', 'The microphone is blocked'],
+  ])('Start asks for it, and outlasts a dialog that pauses the app: %s', async (answer, outcome) => {
+    let answered;
+    const whileAsking = () => new Promise((resolve) => (answered = resolve));
+    Object.assign(phoneMicrophone, { permission: 'undetermined', answer, whileAsking });
+    await openApp('Timegrapher');
+    await screen.findByText(/^Start asks for the microphone/);
+    await tap('Start');
+    await screen.findByRole('button', { name: 'Start' });
+    await setAppState('background');
+    await setAppState('active');
+    await act(async () => answered());
+    await screen.findByText(outcome);
+    expect(isRecording()).toBe(answer === 'granted');
+  });
+
+  test('it is not left open when the screen is left before it has opened', async () => {
+    let answered;
+    const whileAsking = () => new Promise((resolve) => (answered = resolve));
+    Object.assign(phoneMicrophone, { permission: 'undetermined', whileAsking });
+    await openApp('Timegrapher');
+    await tap('Start');
+    await tap('Back');
+    await act(async () => answered());
+    expect(phoneMicrophone.streams).toMatchObject([{ isStreaming: false, released: true }]);
+  });
+
+  const changeTabs = async () => {
+    await tap('Settings', 'tab');
+    await tap('Collection', 'tab');
+  };
+
+  test.each([
+    ['backgrounding', () => setAppState('background'), /went to the background/],
+    ['leaving for another tab', changeTabs, /when you left this screen/],
+    ['a stalled stream', () => starve(2.5), /sent no more sound/],
+    ['a call that mutes the stream', () => play({ source: 'silence', seconds: 3.5 }), /went silent/],
+    ['a changed sample rate', () => play({ seconds: 1, sampleRate: 16000 }), /the microphone changed/],
+  ])('%s releases it, keeps the settled result and says what happened', async (_, interrupt, words) => {
+    jest.mocked(activateKeepAwakeAsync).mockClear();
+    await startOn();
+    await play(FAST, 0, 13);
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    jest.mocked(deactivateKeepAwake).mockClear();
+
+    await interrupt();
+    await screen.findByText(words);
+    expect(isRecording()).toBe(false);
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+    expect(figureValue('rate')).toBeCloseTo(10, 0);
+    screen.getByRole('button', { name: 'Save result' });
+  });
+
+  test('a short gap is no stall, and a provisional reading is not kept after a real one', async () => {
+    await startOn();
+    await play(FAST, 0, 3);
+    await starve(2);
+    await play(FAST, 3, 6);
+    screen.getByText('Provisional');
+    await starve(2.5);
+    expect(figureText('rate')).toBe(NO_RATE);
+    screen.getByRole('button', { name: 'Start' });
+  });
+
+  test('one that is busy is reported, and the result before it is kept', async () => {
+    await startOn();
+    await play(FAST, 0, 13);
+    await tap('Stop');
+    phoneMicrophone.busy = true;
+    await tap('Measure again');
+    await tap('Discard');
+    await screen.findByText(/could not be opened/);
+    expect(figureValue('rate')).toBeCloseTo(10, 0);
+  });
+});
