@@ -13,6 +13,7 @@ import {
   type Timegrapher,
   type TimegrapherOptions,
 } from '../timegrapher';
+import { reportFailure } from './dialogs';
 
 /** Figures that change faster than this can't be read. */
 const FIGURES_EVERY_SEC = 0.5;
@@ -28,6 +29,7 @@ export type EndCause =
   | 'stalled'
   | 'muted'
   | 'sampleRateChanged'
+  | 'failed'
   | Exclude<MicrophoneProblem, 'denied'>;
 
 export interface RunOptions extends Omit<TimegrapherOptions, 'sampleRate'> {
@@ -42,7 +44,7 @@ export interface Listening {
   options: RunOptions | null;
   reading: Reading | null;
   shapes: BeatShapes | null;
-  /** The run's latest settled reading. It outlasts a restart until the new reading settles. */
+  /** The run's latest settled reading. It outlasts picking the watch up, until a new reading settles. */
   take: Take | null;
   ended: EndCause | null;
 }
@@ -78,8 +80,10 @@ interface Run {
 const NOTHING_HEARD = { options: null, reading: null, shapes: null, take: null, ended: null };
 
 function takeOf({ id, options }: Run, reading: Reading, before: Take | null): Take | null {
-  const { measurement, quality, stableSec, live } = reading;
-  if (!measurement || quality === 'none' || !isSettled(reading)) return before;
+  const { measurement, quality, stableSec, live, restartCause } = reading;
+  // A change of rate takes some seconds to notice, so the reading before it may hold some of both rates.
+  if (!measurement || quality === 'none' || !isSettled(reading))
+    return restartCause === 'rateChanged' ? null : before;
   const measuredAt = live || !before ? toInstant(Date.now()) : before.measuredAt;
   return { id, measuredAt, measurement, liftAngleDeg: options.liftAngleDeg, quality, stableSec };
 }
@@ -103,9 +107,9 @@ export function createListener(): Listener {
     if (!run) return;
     running = null;
     run.close();
-    const engine = sound.getState()?.engine;
-    if (engine) showFigures(run, engine);
     state.setState({ listening: false, ended: cause });
+    const engine = sound.getState()?.engine;
+    if (engine && cause !== 'failed') showFigures(run, engine);
   }
 
   function hear(samples: Float32Array, sampleRate: number) {
@@ -133,6 +137,16 @@ export function createListener(): Listener {
       showFigures(run, engine);
   }
 
+  /** No error boundary is around a native event, so a throw would close the app and lose the result. */
+  function hearSafely(samples: Float32Array, sampleRate: number) {
+    try {
+      hear(samples, sampleRate);
+    } catch (error) {
+      stop('failed');
+      reportFailure(error);
+    }
+  }
+
   function clear() {
     stop();
     sound.setState(null, true);
@@ -142,7 +156,7 @@ export function createListener(): Listener {
   async function start(options: RunOptions) {
     if (running || opening) return;
     const attempt = (opening = { wanted: true });
-    const microphone = await openMicrophone(hear).finally(() => (opening = null));
+    const microphone = await openMicrophone(hearSafely).finally(() => (opening = null));
     if ('problem' in microphone) {
       const { problem } = microphone;
       return state.setState(problem === 'denied' ? { permission: problem } : { ended: problem });

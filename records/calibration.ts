@@ -21,9 +21,11 @@ export const calibrationShape = z.object({
 });
 export type Calibration = z.infer<typeof calibrationShape>;
 
+type Shortfall = 'tooShort' | 'tooUncertain';
+
 export type CalibrationOutcome =
   | { calibration: Calibration }
-  | { problem: 'tooShort' | 'tooUncertain' }
+  | { problem: Shortfall }
   | { problem: 'tooLarge'; correctionSecPerDay: number };
 
 const isClockError = (correctionSecPerDay: number): boolean =>
@@ -35,6 +37,14 @@ export function typedCalibration(correctionSecPerDay: number, nowMs: number): Ca
   return { correctionSecPerDay, uncertaintySecPerDay: 0, source: 'typed', setAt: toInstant(nowMs) };
 }
 
+/** Why a take is not yet good enough to calibrate by, or null when it is. */
+export function shortfallOf({ stableSec, measurement }: Take, reference: Reference): Shortfall | null {
+  if (stableSec < REFERENCE_SEC[reference]) return 'tooShort';
+  return measurement.rateUncertaintySecPerDay > MAX_CALIBRATION_UNCERTAINTY_SEC_PER_DAY
+    ? 'tooUncertain'
+    : null;
+}
+
 /** A take is never corrected, so the outcome replaces the old calibration and owes nothing to it. */
 export function calibrationFrom(
   take: Take,
@@ -42,8 +52,8 @@ export function calibrationFrom(
   knownSecPerDay: number,
 ): CalibrationOutcome {
   const { rateSecPerDay, rateUncertaintySecPerDay: uncertaintySecPerDay } = take.measurement;
-  if (take.stableSec < REFERENCE_SEC[reference]) return { problem: 'tooShort' };
-  if (uncertaintySecPerDay > MAX_CALIBRATION_UNCERTAINTY_SEC_PER_DAY) return { problem: 'tooUncertain' };
+  const shortfall = shortfallOf(take, reference);
+  if (shortfall) return { problem: shortfall };
   const correctionSecPerDay = correctionFrom(rateSecPerDay, knownSecPerDay);
   if (!isClockError(correctionSecPerDay)) return { problem: 'tooLarge', correctionSecPerDay };
   return {

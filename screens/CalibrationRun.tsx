@@ -21,6 +21,7 @@ import {
   calibrationFrom,
   MAX_CALIBRATION_UNCERTAINTY_SEC_PER_DAY,
   REFERENCE_SEC,
+  shortfallOf,
   type Calibration,
 } from '../records/calibration';
 import { LIFT_ANGLE } from '../records/shapes';
@@ -34,7 +35,7 @@ export default function CalibrationRun({ navigation, route }: ScreenProps<'Calib
   const form = useRateForm(quartz ? '0' : '');
   const listener = useListener();
   const hasTake = useStore(listener.state, ({ take }) => take !== null);
-  const longEnough = useStore(listener.state, ({ take }) => take !== null && take.stableSec >= goalSec);
+  const shortfall = useStore(listener.state, ({ take }) => take && shortfallOf(take, reference));
   const [applied, setApplied] = useState<Calibration | null>(null);
   const mayDiscard = useTakeGuard(hasTake && !applied);
   const limits = {
@@ -48,7 +49,6 @@ export default function CalibrationRun({ navigation, route }: ScreenProps<'Calib
     await listener.start({ ...source, liftAngleDeg: LIFT_ANGLE.usual });
   };
 
-  // A refusal leaves the microphone on, since measuring for longer is the usual cure.
   const apply = async ({ rate: knownSecPerDay }: { rate: number }) => {
     const { take } = listener.state.getState();
     if (!take) return;
@@ -85,7 +85,9 @@ export default function CalibrationRun({ navigation, route }: ScreenProps<'Calib
   return (
     <Page
       title={t(`calibration.${reference}.title`)}
-      footer={<ListenControls listener={listener} onStart={start} next={longEnough ? use : null} />}
+      footer={
+        <ListenControls listener={listener} onStart={start} next={hasTake && !shortfall ? use : null} />
+      }
     >
       <AppText centred>{t(`calibration.${reference}.steps`, limits)}</AppText>
       <RateField form={form} label={t('calibration.knownRate')} hint={t(`calibration.${reference}.known`)} />
@@ -93,7 +95,7 @@ export default function CalibrationRun({ navigation, route }: ScreenProps<'Calib
         listener={listener}
         calibration={null}
         goalSec={goalSec}
-        hint={hasTake && !longEnough ? t('calibration.refused.tooShort', limits) : undefined}
+        hint={shortfall ? t(`calibration.refused.${shortfall}`, limits) : undefined}
         onStart={start}
       />
       <Tip>{t('calibration.uncorrected')}</Tip>

@@ -23,7 +23,7 @@ jest.mock('expo-keep-awake', () => {
 
 const FAST = { seconds: 23, rateSecPerDay: 10, beatErrorMs: 0.4, amplitudeDeg: 270 };
 const SLOW = { seconds: 13, rateSecPerDay: -4, seed: 2 };
-const NO_RATE = '– –.–';
+const NO_RATE = '−−.−';
 
 const rateWeight = () => StyleSheet.flatten(screen.getByTestId('rate').props.style).fontWeight;
 
@@ -81,6 +81,16 @@ describe('measuring', () => {
     await play({ seconds: 24, rateSecPerDay: 60, step: { atSec: 13, rateSecPerDay: -20 } });
     screen.getByText(/so the reading restarted/);
     expect(figureText('rate')).toMatch(/−(19|20)/);
+  });
+
+  test('a result outlasts picking the watch up, and is offered only as the earlier one', async () => {
+    await startOn();
+    await play({ ...FAST, seconds: 24, stopAtSec: 13, resumeAtSec: 18 });
+    screen.getByText('Provisional');
+    expect(screen.queryByRole('button', { name: 'Save result' })).toBeNull();
+    await tap('Stop');
+    screen.getByText('This is the result from before the reading restarted.');
+    screen.getByRole('button', { name: 'Save result' });
   });
 
   test('every buffer is drawn, while the screen renders only as the figures change', async () => {
@@ -269,7 +279,16 @@ describe('the microphone', () => {
     await tap('Collection', 'tab');
   };
 
+  const breakTheEngine = async () => {
+    jest.spyOn(Float32Array.prototype, 'some').mockImplementationOnce(() => {
+      throw new RangeError('Out of memory');
+    });
+    await play(FAST, 13, 14);
+    await tap('OK');
+  };
+
   test.each([
+    ['a fault while listening', breakTheEngine, /a fault in the app/],
     ['backgrounding', () => setAppState('background'), /went to the background/],
     ['leaving for another tab', changeTabs, /when you left this screen/],
     ['a stalled stream', () => starve(2.5), /sent no more sound/],

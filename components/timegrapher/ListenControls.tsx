@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Listener } from '../../context/listener';
 import { useLocale } from '../../context/locale';
+import { isSettled } from '../../records/takes';
 import Button from '../Button';
 import type { IconName } from '../Icon';
 import IconButton from '../IconButton';
@@ -28,12 +29,14 @@ export default function ListenControls({
   const { t } = useLocale();
   const listening = useStore(listener.state, (state) => state.listening);
   const denied = useStore(listener.state, (state) => state.permission === 'denied');
+  // After a restart the result in hand is an earlier one, not the figures on show.
+  const settled = useStore(listener.state, ({ reading }) => reading !== null && isSettled(reading));
   if (denied && !next) return <OpenSettingsButton />;
 
   const start: Action = { label: t('timegrapher.start'), icon: 'play', onPress: onStart };
   const stop: Action = { label: t('timegrapher.stop'), icon: 'stop', onPress: () => listener.stop() };
   const again: Action = { label: t('timegrapher.again'), icon: 'refresh', onPress: onStart };
-  const [main, beside] = listening ? [stop, next] : next ? [next, again] : [start, null];
+  const [main, beside] = listening ? [stop, settled ? next : null] : next ? [next, again] : [start, null];
   return (
     <View style={layout.row}>
       <Button {...main} style={layout.fill} />

@@ -10,7 +10,7 @@ import type { Standing } from './display';
 import { NO_VALUE, useFigureTexts } from './useFigureTexts';
 
 /** A dash in the place of each digit, as on an instrument at rest. */
-const NO_RATE = '– –.–';
+const NO_RATE = '−−.−';
 
 interface Props {
   /** What the run was told of the watch. */
@@ -76,7 +76,7 @@ export default function Readout({ measurement, standing, calibrated, options }: 
 
   return (
     <View style={styles.readout}>
-      <View accessible>
+      <View accessible aria-hidden={!measurement}>
         <AppText kind="figure" tone={firm ? 'ink' : 'muted'} centred>
           <AppText
             testID="rate"
