@@ -5,8 +5,9 @@ import { addWatches } from '../documents/import/addWatches';
 import type { Conventions } from '../documents/import/conventions';
 import { previewImport, type ImportPreview } from '../documents/import/preview';
 import { readTable, type Refusal, type Table } from '../documents/import/table';
+import { inTurns, type OnProgress } from '../documents/progress';
 import { appStore } from './appStore';
-import { useProgress } from './useProgress';
+import { useJob } from './useJob';
 
 export interface ChosenFile {
   name: string;
@@ -18,42 +19,49 @@ export interface ChosenFile {
 }
 
 /** The steps of an import. Nothing is written before `add`. */
-export function useCsvImport() {
-  const [progress, run] = useProgress();
+export function useCsvImport(onAdded: (count: number) => void) {
+  const { status, run, cancel } = useJob();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [file, setFile] = useState<ChosenFile | null>(null);
+  const work = (job: (onProgress: OnProgress) => Promise<void>) =>
+    run((step) => job(inTurns(step('csvImport.working'))));
 
-  async function show(chosen: Omit<ChosenFile, 'preview'>) {
-    const preview = await run(async (onProgress) => {
-      const owned = await appStore().read(listWatchLabels);
-      return previewImport(chosen.table, {
-        answers: chosen.answers,
-        owned,
-        thisYear: new Date().getFullYear(),
-        onProgress,
-      });
+  async function show(chosen: Omit<ChosenFile, 'preview'>, onProgress: OnProgress) {
+    const { table, answers, asked } = chosen;
+    const owned = await appStore().read(listWatchLabels);
+    const preview = await previewImport(table, {
+      answers,
+      owned,
+      thisYear: new Date().getFullYear(),
+      onProgress,
     });
-    setFile({ ...chosen, asked: { ...chosen.asked, ...preview.questions }, preview });
+    setFile({ ...chosen, asked: { ...asked, ...preview.questions }, preview });
   }
 
   return {
-    progress,
+    status,
+    cancel,
     refusal,
     file,
     async choose() {
       const picked = await pickFile();
       if (!picked) return;
       setFile(null);
-      const table = await readTable(picked);
-      setRefusal('cause' in table ? table : null);
-      if (!('cause' in table)) await show({ name: picked.name, table, answers: {}, asked: {} });
+      await work(async (onProgress) => {
+        const table = await readTable(picked);
+        setRefusal('cause' in table ? table : null);
+        if (!('cause' in table)) await show({ name: picked.name, table, answers: {}, asked: {} }, onProgress);
+      });
     },
     async answer(answers: Conventions) {
-      if (file && progress === null) await show({ ...file, answers: { ...file.answers, ...answers } });
+      if (file && !status)
+        await work((onProgress) => show({ ...file, answers: { ...file.answers, ...answers } }, onProgress));
     },
-    async add({ watches }: ImportPreview) {
-      await run((onProgress) => appStore().write((tx) => addWatches(tx, watches, onProgress)));
-      setFile(null);
-    },
+    add: ({ watches }: ImportPreview) =>
+      work(async (onProgress) => {
+        await appStore().write((tx) => addWatches(tx, watches, onProgress));
+        setFile(null);
+        onAdded(watches.length);
+      }),
   };
 }

@@ -1,36 +1,32 @@
 import { useMemo } from 'react';
 import AppText from '../components/AppText';
+import JobProgress from '../components/backup/JobProgress';
 import Button from '../components/Button';
 import ImportLine, { importLines } from '../components/documents/ImportLine';
 import ImportQuestions from '../components/documents/ImportQuestions';
 import EmptyState from '../components/EmptyState';
 import ListPage from '../components/ListPage';
 import Notice from '../components/Notice';
-import ProgressBar from '../components/ProgressBar';
 import Tip from '../components/Tip';
 import { tell } from '../context/dialogs';
 import { useLocale } from '../context/locale';
 import { useCsvImport } from '../context/useCsvImport';
 import { useGate } from '../context/useGate';
 import { describeRefusal } from '../documents/import/messages';
-import type { ImportPreview } from '../documents/import/preview';
 import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '../documents/import/table';
 import type { ScreenProps } from '../navigation/routes';
 
 export default function CsvImport({ navigation }: ScreenProps<'CsvImport'>) {
   const { t } = useLocale();
   const gate = useGate();
-  const { progress, refusal, file, choose, answer, add } = useCsvImport();
-  const busy = progress !== null;
+  const { status, cancel, refusal, file, choose, answer, add } = useCsvImport((count) => {
+    if (navigation.isFocused()) navigation.goBack();
+    void tell(t('csvImport.added', { count }));
+  });
+  const busy = status !== null;
   const settled = file && Object.keys(file.preview.questions).length === 0 ? file.preview : null;
   const lines = useMemo(() => (settled ? importLines(settled) : []), [settled]);
   const ignored = file?.table.header.ignored ?? [];
-
-  async function finish(preview: ImportPreview) {
-    await add(preview);
-    if (navigation.isFocused()) navigation.goBack();
-    await tell(t('csvImport.added', { count: preview.watches.length }));
-  }
 
   return (
     <ListPage
@@ -66,7 +62,7 @@ export default function CsvImport({ navigation }: ScreenProps<'CsvImport'>) {
       renderItem={(line) => <ImportLine line={line} />}
       footer={
         <>
-          {busy && <ProgressBar label={t('csvImport.working')} fraction={progress} />}
+          {status && <JobProgress status={status} onCancel={cancel} />}
           {!file && (
             <Button label={t('csvImport.choose')} icon="folder-open" disabled={busy} onPress={choose} />
           )}
@@ -74,7 +70,7 @@ export default function CsvImport({ navigation }: ScreenProps<'CsvImport'>) {
             <Button
               label={t('csvImport.add', { count: settled.watches.length })}
               disabled={busy}
-              onPress={() => gate('csvImport', () => finish(settled))}
+              onPress={() => gate('csvImport', () => add(settled))}
             />
           )}
         </>

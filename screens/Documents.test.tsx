@@ -17,6 +17,9 @@ import { grantPro, revokePro } from '../testing/membership';
 import { openApp, seedWatch, tap, type } from '../testing/phoneApp';
 import { watchFields } from '../testing/store';
 
+// Jest can't run import(), which is all that this module adds.
+jest.mock('../documents/export/lazyWorkbook', () => jest.requireActual('../documents/export/workbook'));
+
 beforeEach(async () => {
   chooseAllWatches();
   await grantPro();

@@ -82,7 +82,7 @@ function SideBySide({ comparison }: { comparison: Comparison }) {
           <AppText kind="label" tone="muted" centred>
             {t(`compare.facts.${fact}`)}
           </AppText>
-          <View style={styles.pair}>
+          <View style={[styles.pair, fact === 'rate' && layout.row]}>
             {sides.map(({ name, facts, hasRate }) => (
               <View
                 key={name}

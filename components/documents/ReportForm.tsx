@@ -5,7 +5,7 @@ import { tell } from '../../context/dialogs';
 import { useLocale } from '../../context/locale';
 import { useReportWatches } from '../../context/reportWatches';
 import { useGate } from '../../context/useGate';
-import { useProgress } from '../../context/useProgress';
+import { useJob, type StartStep } from '../../context/useJob';
 import { useRecords } from '../../context/useRecords';
 import { ALL_DAYS, countWatches, listWatchLabels } from '../../db/histories';
 import { readPrintPhoto } from '../../device/printingPhoto';
@@ -16,7 +16,9 @@ import {
   REPORT_SECTIONS,
   type PrivateField,
 } from '../../documents/print/reportData';
+import { inTurns } from '../../documents/progress';
 import { toggled } from '../../utils/toggled';
+import JobProgress from '../backup/JobProgress';
 import Button from '../Button';
 import Card from '../Card';
 import Choices from '../Choices';
@@ -24,7 +26,6 @@ import DayField from '../DayField';
 import EmptyState from '../EmptyState';
 import Loaded from '../Loaded';
 import Page from '../Page';
-import ProgressBar from '../ProgressBar';
 import Row from '../Row';
 import Section from '../Section';
 import SwitchRow from '../SwitchRow';
@@ -35,7 +36,7 @@ export default function ReportForm() {
   const { t } = locale;
   const navigation = useNavigation();
   const gate = useGate();
-  const [progress, run] = useProgress();
+  const { status, run, cancel } = useJob();
   const ids = useReportWatches((choice) => choice.ids);
   const [sections, setSections] = useState([...REPORT_SECTIONS]);
   const [range, setRange] = useState(ALL_DAYS);
@@ -45,20 +46,19 @@ export default function ReportForm() {
   });
   const backwards = range.from !== null && range.to !== null && range.from > range.to;
 
-  async function preview() {
+  async function preview(step: StartStep) {
+    const onProgress = inTurns(step('reports.building'));
     const store = appStore();
     const watchIds = (await store.read(listWatchLabels))
       .map(({ id }) => id)
       .filter((id) => ids?.includes(id) ?? true);
-    const outcome = await run((onProgress) =>
-      buildReport(
-        { watchIds, sections, range, included },
-        { store, locale, readPhoto: readPrintPhoto, onProgress },
-      ),
+    const outcome = await buildReport(
+      { watchIds, sections, range, included },
+      { store, locale, readPhoto: readPrintPhoto, onProgress },
     );
     if ('document' in outcome) return navigation.navigate('PdfPreview', { ...outcome, feature: 'reports' });
     const { of, count } = outcome.tooLarge;
-    await tell(
+    void tell(
       t('reports.tooLarge.title'),
       t(`reports.tooLarge.${of}`, { size: count, limit: REPORT_LIMITS[of] }),
     );
@@ -82,12 +82,12 @@ export default function ReportForm() {
       {...frame}
       footer={
         <>
-          {progress !== null && <ProgressBar label={t('reports.building')} fraction={progress} />}
+          {status && <JobProgress status={status} onCancel={cancel} />}
           <Button
             label={t('pdf.preview')}
             icon="eye"
             disabled={backwards || !chosen.data}
-            onPress={() => gate('reports', preview)}
+            onPress={() => gate('reports', () => run(preview))}
           />
         </>
       }

@@ -22,7 +22,7 @@ const MONTHS = [
   ['december', 'dezember'],
 ];
 const WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*|[a-z]+tag|mittwoch),? /;
-const TIME_OF_DAY = /[t ]\d{1,2}:\d{2}.*$/;
+const TIME_OF_DAY = /[t ]\d{1,2}:\d{2}[^]*/;
 
 const monthNamed = (word: string) =>
   word.length < 3 ? 0 : MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;

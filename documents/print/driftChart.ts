@@ -25,9 +25,11 @@ export function driftChart(readings: readonly DriftPoint[], { t, format }: Local
     ) => markup`<line x1="${xOf(first)}" x2="${xOf(last)}" y1="${yOf(offset)}" y2="${yOf(offset)}" stroke="#ccc"/>
       <text y="${yOf(offset)}" dy="0.35em" unicode-bidi="plaintext">${t('units.seconds', { value: format.signed(offset, 0) })}</text>`,
   );
-  const dots = readings.map(
-    (reading) => markup`<circle cx="${xOf(reading)}" cy="${yOf(reading.offsetSec)}" r="2.5"/>`,
-  );
+  const dots = readings.map((reading, index) => {
+    const before = readings[index - 1] ?? reading;
+    const [x, y] = [xOf(reading), yOf(reading.offsetSec)];
+    return markup`<line x1="${xOf(before)}" y1="${yOf(before.offsetSec)}" x2="${x}" y2="${y}" stroke="#000"/><circle cx="${x}" cy="${y}" r="2"/>`;
+  });
   return markup`<svg role="img" aria-label="${t('report.chart')}">${levels}${dots}
     <text x="${xOf(first)}" y="96%" unicode-bidi="plaintext">${format.date(first.takenAt)}</text>
     <text x="${xOf(last)}" y="96%" unicode-bidi="plaintext" text-anchor="end">${format.date(last.takenAt)}</text></svg>`;

@@ -19,7 +19,7 @@ const STYLE = markup`
   html { background: #fff; color: #000; -webkit-text-size-adjust: none; }
   body { margin: 0; font: 9.5pt/1.4 -apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-serif; }
   @media screen { body { margin: 14px; font-size: 12px; } }
-  h1, h2, h3, h4 { margin: 1.2em 0 0.4em; line-height: 1.2; break-after: avoid; }
+  h1, h2, h3, h4 { margin: 1.2em 0 0.4em; line-height: 1.5; break-after: avoid; }
   h1 { margin-top: 0; font-size: 2.4em; font-weight: 900; }
   h2 { margin-top: 1.6em; padding-top: 0.5em; border-top: 2px solid; font-size: 1.7em; font-weight: 800; }
   h3 { font-size: 1.25em; }
@@ -37,6 +37,8 @@ const STYLE = markup`
   dt { flex: 0 0 9em; }
   dd { margin: 0; min-width: 0; }
   dt, footer, .aside { color: #555; }
+  .days { display: flex; flex-wrap: wrap; }
+  .days span { flex: 0 0 10em; }
   .note { white-space: pre-line; }
   td.note { padding-top: 0; font-style: italic; }
   img { max-width: 48%; max-height: 13em; margin: 0.4em 0; margin-inline-end: 0.6em; }

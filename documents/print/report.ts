@@ -1,6 +1,7 @@
 import type { DayRange } from '../../db/histories';
 import type { Store } from '../../db/store';
 import { toLocalDay } from '../../records/time';
+import { chunks } from '../../utils/chunks';
 import type { Locale } from '../../utils/formats';
 import type { OnProgress } from '../progress';
 import { markup, type Content, type Html } from './html';
@@ -8,17 +9,19 @@ import { aside, page, typed, type PrintDocument } from './layout';
 import {
   findExcess,
   loadWatchRecords,
+  measureReport,
   type ReportChoices,
   type TooLarge,
   type WatchRecords,
 } from './reportData';
 import {
-  readingsTable,
+  readingsTables,
   resultsTable,
   serviceTable,
   sessionsTable,
   watchFacts,
-  wearTable,
+  wearDays,
+  type Writer,
 } from './reportTables';
 
 export interface ReportTools {
@@ -29,12 +32,14 @@ export interface ReportTools {
   onProgress: OnProgress;
 }
 
-export type ReportOutcome =
-  | {
-      document: PrintDocument;
-      /** History was asked for, and no watch has any in the range. */ empty: boolean;
-    }
-  | { tooLarge: TooLarge };
+/** `empty`: history was asked for, and no watch has any in the range. */
+export type ReportOutcome = { document: PrintDocument; empty: boolean } | { tooLarge: TooLarge };
+
+type Advance = (rows: number) => Promise<void>;
+
+const ROWS_PER_SLICE = 50;
+/** A photo takes about as long as this many rows. */
+const PHOTO_ROWS = 200;
 
 function describeRange({ from, to }: DayRange, { t, format }: Locale): string {
   if (from && to) return t('report.range.between', { from: format.day(from), to: format.day(to) });
@@ -42,15 +47,31 @@ function describeRange({ from, to }: DayRange, { t, format }: Locale): string {
   return to ? t('report.range.to', { to: format.day(to) }) : t('report.range.all');
 }
 
+function createWriter(locale: Locale, advance: Advance): Writer {
+  return {
+    ...locale,
+    async each<T, Row>(records: readonly T[], toRow: (record: T, index: number) => Row) {
+      const rows: Row[] = [];
+      for (const slice of chunks(records, ROWS_PER_SLICE)) {
+        for (const record of slice) rows.push(toRow(record, rows.length));
+        await advance(slice.length);
+      }
+      return rows;
+    },
+  };
+}
+
 async function photoStrip(
   { photoPaths }: WatchRecords,
   { locale, readPhoto }: ReportTools,
+  advance: Advance,
 ): Promise<Content> {
   const images: Html[] = [];
   for (const path of photoPaths) {
     const jpeg = path && (await readPhoto(path));
     if (jpeg)
       images.push(markup`<img alt="${locale.t('report.photo')}" src="data:image/jpeg;base64,${jpeg}">`);
+    await advance(PHOTO_ROWS);
   }
   const missing = photoPaths.length - images.length;
   return [images, missing > 0 && aside(locale.t('report.missingPhotos', { missing }))];
@@ -58,64 +79,76 @@ async function photoStrip(
 
 /** The parts of a watch's history that have anything in them. */
 async function history(
-  records: WatchRecords,
+  { sessions, results, wear, service }: WatchRecords,
   { sections }: ReportChoices,
-  locale: Locale,
-  pause: () => Promise<void>,
+  writer: Writer,
 ) {
-  const { sessions, results, wear, service } = records;
-  const readings: Content[] = [];
-  for (const session of sections.includes('readings') ? sessions : []) {
-    if (session.readings.length > 0) readings.push(readingsTable(session, locale));
-    await pause();
+  const parts: Html[] = [];
+  async function add<T>(
+    name: 'sessions' | 'manual' | 'timegrapher' | 'wear' | 'service',
+    records: T[],
+    write: (records: T[], writer: Writer) => Promise<Content>,
+  ) {
+    if (records.length > 0)
+      parts.push(markup`<h3>${writer.t(`report.parts.${name}`)}</h3>${await write(records, writer)}`);
   }
-  const parts = [
-    ['sessions', sections.includes('sessions') && sessions.length > 0 && sessionsTable(sessions, locale)],
-    ['manual', readings.length > 0 && readings],
-    ['timegrapher', results.length > 0 && resultsTable(results, locale)],
-    ['wear', wear.length > 0 && wearTable(wear, locale)],
-    ['service', service.length > 0 && serviceTable(service, locale)],
-  ] as const;
-  return parts.flatMap(([name, content]) =>
-    content ? [markup`<h3>${locale.t(`report.parts.${name}`)}</h3>${content}`] : [],
-  );
+  if (sections.includes('sessions')) await add('sessions', sessions, sessionsTable);
+  if (sections.includes('readings'))
+    await add(
+      'manual',
+      sessions.filter(({ readings }) => readings.length > 0),
+      readingsTables,
+    );
+  await add('timegrapher', results, resultsTable);
+  await add('wear', wear, wearDays);
+  await add('service', service, serviceTable);
+  return parts;
+}
+
+function caveats({ sections, range }: ReportChoices, { t }: Locale): string[] {
+  const hasRates = sections.includes('readings') || sections.includes('sessions');
+  return [
+    t('report.caveat'),
+    ...(hasRates && (range.from ?? range.to) ? [t('report.rangeRates')] : []),
+    ...(hasRates ? [t('caveats.manual')] : []),
+    ...(sections.includes('readings') ? [t('caveats.acoustic')] : []),
+  ];
 }
 
 export async function buildReport(choices: ReportChoices, tools: ReportTools): Promise<ReportOutcome> {
   const { store, locale, onProgress } = tools;
   const { t, format } = locale;
-  const { watchIds, sections, range } = choices;
-  const tooLarge = await store.read((reader) => findExcess(reader, choices));
+  const size = await store.read((reader) => measureReport(reader, choices));
+  const tooLarge = findExcess(size);
   if (tooLarge) return { tooLarge };
 
-  const body: Html[] = [];
-  let empty = sections.length > 0;
-  for (const [index, watchId] of watchIds.entries()) {
-    const pause = () => onProgress(index / watchIds.length);
-    await pause();
+  const total = size.watches + size.rows + size.photos * PHOTO_ROWS;
+  let done = 0;
+  const advance: Advance = (rows) => onProgress(Math.min(1, (done += rows) / total));
+  const writer = createWriter(locale, advance);
+  const wantsHistory = choices.sections.length > 0;
+  const body: Content[] = [];
+  let empty = wantsHistory;
+  for (const watchId of choices.watchIds) {
     const records = await store.read((reader) => loadWatchRecords(reader, watchId, choices));
     if (!records) continue;
-    const parts = await history(records, choices, locale, pause);
+    const parts = await history(records, choices, writer);
     empty &&= parts.length === 0;
     body.push(
-      markup`<h2>${typed(records.watch.name)}</h2>${watchFacts(records.watch, locale)}${await photoStrip(records, tools)}${
-        parts.length === 0 && sections.length > 0 ? aside(t('report.noRecords')) : parts
-      }`,
+      markup`<h2>${typed(records.watch.name)}</h2>`,
+      watchFacts(records.watch, locale),
+      await photoStrip(records, tools, advance),
+      wantsHistory && parts.length === 0 ? aside(t('report.noRecords')) : parts,
     );
+    await advance(1);
   }
 
   const now = store.sources.now();
-  const hasRates = sections.includes('readings') || sections.includes('sessions');
   const html = page(locale, {
     title: t('report.title'),
-    subtitle: `${describeRange(range, locale)} · ${t('report.made', { date: format.date(now) })}`,
+    subtitle: `${describeRange(choices.range, locale)} · ${t('report.made', { date: format.date(now) })}`,
     body,
-    caveats: [
-      t('report.caveat'),
-      ...(hasRates && (range.from ?? range.to) ? [t('report.rangeRates')] : []),
-      ...(hasRates ? [t('caveats.manual')] : []),
-      ...(sections.includes('readings') ? [t('caveats.acoustic')] : []),
-    ],
+    caveats: caveats(choices, locale),
   });
   return { document: { name: `watch-report-${toLocalDay(now)}`, html }, empty };
 }

@@ -33,8 +33,9 @@ export interface WatchRecords {
 
 /** A phone lays the whole document out in memory. */
 export const REPORT_LIMITS = { watches: 200, rows: 5000, photos: 100 };
+export type ReportSize = typeof REPORT_LIMITS;
 export interface TooLarge {
-  of: keyof typeof REPORT_LIMITS;
+  of: keyof ReportSize;
   count: number;
 }
 
@@ -45,19 +46,23 @@ const SECTION_ROWS: Record<ReportSection, HistoryType[]> = {
   service: ['serviceEntry'],
 };
 
-/** The first limit that the report would pass. It only counts, so a refusal is quick. */
-export async function findExcess(
+/** It only counts, so a refusal is quick. */
+export async function measureReport(
   reader: Reader,
   { watchIds, sections, range, included }: ReportChoices,
-): Promise<TooLarge | null> {
-  if (watchIds.length > REPORT_LIMITS.watches) return { of: 'watches', count: watchIds.length };
+): Promise<ReportSize> {
   let rows = 0;
   for (const type of sections.flatMap((section) => SECTION_ROWS[section])) {
     rows += await countHistories(reader, type, watchIds, range);
   }
-  if (rows > REPORT_LIMITS.rows) return { of: 'rows', count: rows };
   const photos = included.includes('photos') ? await countHistories(reader, 'photo', watchIds) : 0;
-  return photos > REPORT_LIMITS.photos ? { of: 'photos', count: photos } : null;
+  return { watches: watchIds.length, rows, photos };
+}
+
+/** The first limit that a report would pass. */
+export function findExcess(size: ReportSize): TooLarge | undefined {
+  const of = (['watches', 'rows', 'photos'] as const).find((name) => size[name] > REPORT_LIMITS[name]);
+  return of && { of, count: size[of] };
 }
 
 /** Takes out every private field that was not switched on, so that no part of the document can show it. */

@@ -7,6 +7,11 @@ import { driftChart } from './driftChart';
 import { markup, type Content, type Html } from './html';
 import { table, typed } from './layout';
 
+export interface Writer extends Locale {
+  /** Maps records to their rows. Formatting thousands is slow on a phone, so it takes turns with the screen. */
+  each<T, Row>(records: readonly T[], toRow: (record: T, index: number) => Row): Promise<Row[]>;
+}
+
 const NONE = '–';
 
 export function watchFacts(watch: Watch, { t, format }: Locale): Html {
@@ -29,23 +34,22 @@ export function watchFacts(watch: Watch, { t, format }: Locale): Html {
   return markup`<dl>${entries}</dl>`;
 }
 
-export function sessionsTable(sessions: SessionWithReadings[], locale: Locale): Html {
+export async function sessionsTable(sessions: SessionWithReadings[], writer: Writer): Promise<Content> {
   const facts = ['started', 'rate', 'readings', 'coverage'] as const;
   return table(
-    facts.map((fact) => locale.t(`compare.facts.${fact}`)),
-    sessions.map((session) => {
-      const described = describeSession(session, locale);
+    facts.map((fact) => writer.t(`compare.facts.${fact}`)),
+    await writer.each(sessions, (session) => {
+      const described = describeSession(session, writer);
       return { cells: facts.map((fact) => described[fact]) };
     }),
   );
 }
 
-/** One session's readings. No rate reaches back into the session before. */
-export function readingsTable(session: SessionWithReadings, locale: Locale): Content {
-  const { t, format } = locale;
+async function readingsTable(session: SessionWithReadings, writer: Writer): Promise<Content> {
+  const { t, format, each } = writer;
   const { readings } = session;
-  const { started, rate } = describeSession(session, locale);
-  const rows = readings.map((reading, index) => {
+  const { started, rate } = describeSession(session, writer);
+  const rows = await each(readings, (reading, index) => {
     const before = readings[index - 1];
     const sinceBefore = before ? rateBetween(before, reading) : null;
     return {
@@ -61,7 +65,7 @@ export function readingsTable(session: SessionWithReadings, locale: Locale): Con
   });
   return [
     markup`<h4>${t('report.sessionFrom', { date: started, rate })}</h4>`,
-    driftChart(readings, locale),
+    driftChart(readings, writer),
     table(
       [
         t('fields.date'),
@@ -75,7 +79,17 @@ export function readingsTable(session: SessionWithReadings, locale: Locale): Con
   ];
 }
 
-export function resultsTable(results: TimegrapherResult[], { t, format }: Locale): Html {
+/** A table for each session, so that no rate reaches across a reset. */
+export async function readingsTables(sessions: SessionWithReadings[], writer: Writer): Promise<Content> {
+  const tables: Content[] = [];
+  for (const session of sessions) tables.push(await readingsTable(session, writer));
+  return tables;
+}
+
+export async function resultsTable(
+  results: TimegrapherResult[],
+  { t, format, each }: Writer,
+): Promise<Content> {
   const measure = (unit: 'ms' | 'degrees', value: number | null | undefined, digits: number) =>
     typeof value === 'number' ? t(`units.${unit}`, { value: format.number(value, digits) }) : NONE;
   return table(
@@ -87,7 +101,7 @@ export function resultsTable(results: TimegrapherResult[], { t, format }: Locale
       t('fields.position'),
       t('report.signal'),
     ],
-    results.map((result) => ({
+    await each(results, (result) => ({
       cells: [
         format.dateTime(result.measuredAt),
         [
@@ -103,20 +117,26 @@ export function resultsTable(results: TimegrapherResult[], { t, format }: Locale
   );
 }
 
-export function wearTable(entries: WearEntry[], { t, format }: Locale): Html {
-  const days = new Set(entries.map(({ date }) => date));
-  return table(
-    [t('report.wearDays', { days: days.size })],
-    entries.map(({ date, note }) => ({ cells: [format.day(date)], note })),
-  );
+export async function wearDays(entries: WearEntry[], { t, format, each }: Writer): Promise<Content> {
+  const days = [...new Set(entries.map(({ date }) => date))];
+  const noted = entries.filter(({ note }) => note);
+  return [
+    markup`<h4>${t('report.wearDays', { days: days.length })}</h4>`,
+    markup`<div class="days">${await each(days, (day) => markup`<span>${format.day(day)}</span>`)}</div>`,
+    noted.length > 0 &&
+      table(
+        [t('fields.notes')],
+        await each(noted, ({ date, note }) => ({ cells: [format.day(date)], note })),
+      ),
+  ];
 }
 
 /** Costs have no total: they may be in different currencies. */
-export function serviceTable(entries: ServiceEntry[], { t, format }: Locale): Html {
+export async function serviceTable(entries: ServiceEntry[], { t, format, each }: Writer): Promise<Content> {
   const hasCosts = entries.some(({ cost }) => cost);
   return table(
     [t('fields.date'), t('report.work'), t('report.provider'), ...(hasCosts ? [t('report.cost')] : [])],
-    entries.map(({ date, kind, provider, cost, currency, notes }) => ({
+    await each(entries, ({ date, kind, provider, cost, currency, notes }) => ({
       note: notes,
       cells: [
         format.day(date),
