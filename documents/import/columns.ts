@@ -3,12 +3,12 @@ import { foldText } from '../../utils/foldText';
 /** Each column's other headings, without case, accents or spaces. Its own name comes before them all. */
 const OTHER_HEADINGS = {
   name: ['watchname', 'watch', 'nickname', 'uhr', 'bezeichnung', 'الاسم'],
-  brand: ['make', 'maker', 'manufacturer', 'marke', 'hersteller', 'الماركة'],
+  brand: ['make', 'maker', 'manufacturer', 'marke', 'hersteller', 'العلامةالتجارية', 'الماركة'],
   model: ['modelname', 'modell', 'الطراز'],
-  reference: ['ref', 'referencenumber', 'referenceno', 'refno', 'referenz', 'referenznummer', 'المرجع'],
+  reference: ['ref', 'referencenumber', 'referenceno', 'refno', 'referenz', 'referenznummer', 'الرقمالمرجعي'],
   serial: ['serialnumber', 'serialno', 'sn', 'seriennummer', 'الرقمالتسلسلي'],
-  movement: ['calibre', 'caliber', 'werk', 'uhrwerk', 'kaliber', 'الحركة'],
-  beatRateBph: ['beatrate', 'nominalbeatrate', 'bph', 'vph', 'schlagzahl', 'ترددالنبض'],
+  movement: ['calibre', 'caliber', 'werk', 'uhrwerk', 'kaliber', 'اليةالحركة', 'الحركة'],
+  beatRateBph: ['beatrate', 'nominalbeatrate', 'bph', 'vph', 'schlagzahl', 'ترددالنبضات'],
   liftAngleDeg: ['liftangle', 'hebewinkel', 'hebungswinkel', 'زاويةالرفع'],
   purchaseDate: ['purchased', 'datepurchased', 'dateofpurchase', 'bought', 'kaufdatum', 'تاريخالشراء'],
   price: ['purchaseprice', 'pricepaid', 'cost', 'preis', 'kaufpreis', 'السعر'],

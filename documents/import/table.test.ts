@@ -1,4 +1,6 @@
+import { LANGUAGES, translations } from '../../locales';
 import { previewOf } from '../../testing/csvImport';
+import { readHeader } from './columns';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, readTable } from './table';
 
 const ROWS = [
@@ -84,6 +86,12 @@ test.each(
   }),
 )('%s gives the clean result', async (_, text) => {
   expect(await previewOf(text)).toEqual(await previewOf(save()));
+});
+
+test.each(LANGUAGES)('the watch form’s labels in %s are headings', async (language) => {
+  const columns = Object.keys((await previewOf(save())).watches[0]);
+  const { places } = readHeader(columns.map((column) => translations[language].fields[column]));
+  expect(places).toEqual(columns.map((column, place) => [column, place]));
 });
 
 test('one column is not split at commas', async () => {
