@@ -53,7 +53,7 @@ export async function play(scene, fromSec = 0, toSec = Infinity) {
   });
 }
 
-export const figureText = (id) => screen.getByTestId(id).props.children;
+export const figureText = (id) => screen.getByTestId(id, { includeHiddenElements: true }).props.children;
 export const figureValue = (id) => parseFloat(figureText(id).replace('−', '-').replace(',', ''));
 
 export async function measure(scene, toSec = Infinity) {
