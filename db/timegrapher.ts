@@ -1,4 +1,4 @@
-import { adviceFor, type Advice } from '../records/coach';
+import { adviceFor, type Advice, type CoachMeasurement } from '../records/coach';
 import { LIFT_ANGLE, type CoachRun, type TimegrapherResult } from '../records/shapes';
 import { toSittings, type Sitting } from '../records/sittings';
 import type { ResultFields } from '../records/takes';
@@ -45,7 +45,7 @@ export async function setBeatRate(tx: Transaction, watchId: string, beatRateBph:
 /** Stores a run together with the use that it counts as. A run that gives no advice is neither stored nor counted. */
 export async function completeCoachRun(
   tx: Transaction,
-  run: Pick<CoachRun, 'watchId' | 'startedAt' | 'steps'>,
+  run: Pick<CoachRun, 'watchId' | 'startedAt'> & { steps: CoachMeasurement[] },
 ): Promise<Advice | null> {
   const advice = adviceFor(run.steps);
   if (!advice) return null;

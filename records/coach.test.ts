@@ -1,7 +1,13 @@
 import { adviceFor, COACH_POSITIONS } from './coach';
 
 const advice = (...rates) =>
-  adviceFor(rates.map((rateSecPerDay, i) => ({ position: COACH_POSITIONS[i], rateSecPerDay })));
+  adviceFor(
+    rates.map((rateSecPerDay, i) => ({
+      position: COACH_POSITIONS[i],
+      rateSecPerDay,
+      rateUncertaintySecPerDay: 3 + i,
+    })),
+  );
 
 test.each([
   [12, 6, 9, 1],
@@ -12,7 +18,7 @@ test.each([
   [2.1, 2.1, 2.1, 1],
   [30, -29, 0.5, 0],
 ])('%d and %d average %d, with sign %d', (dialUp, crownDown, averageSecPerDay, sign) => {
-  expect(advice(dialUp, crownDown)).toEqual({ averageSecPerDay, sign });
+  expect(advice(dialUp, crownDown)).toEqual({ averageSecPerDay, sign, uncertaintySecPerDay: 2.5 });
 });
 
 test('unreliable measurements give no advice, even when they cancel out', () => {

@@ -6,11 +6,12 @@ import { appStore } from '../context/appStore';
 import { useGate } from '../context/useGate';
 import { completeCoachRun } from '../db/timegrapher';
 import type { ScreenProps } from '../navigation/routes';
-import { COACH_POSITIONS, type Advice } from '../records/coach';
-import type { CoachRun } from '../records/shapes';
+import { COACH_POSITIONS, type Advice, type CoachMeasurement } from '../records/coach';
 import { toInstant } from '../records/time';
 
-interface Run extends Pick<CoachRun, 'startedAt' | 'steps'> {
+interface Run {
+  startedAt: string;
+  steps: CoachMeasurement[];
   advice?: Advice;
 }
 
@@ -28,8 +29,8 @@ export default function Coach({ route }: ScreenProps<'Coach'>) {
 
   const { startedAt } = run;
   const position = COACH_POSITIONS[run.steps.length] ?? COACH_POSITIONS[0];
-  const addStep = async (rateSecPerDay: number) => {
-    const steps = [...run.steps, { position, rateSecPerDay }];
+  const addStep = async (step: CoachMeasurement) => {
+    const steps = [...run.steps, step];
     if (steps.length < COACH_POSITIONS.length) return setRun({ startedAt, steps });
     // The advice is shown only once the run is counted.
     await gate('coach', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { locks } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { Profiler } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,17 +8,22 @@ import { appStore } from '../context/appStore';
 import { calibrationSetting } from '../context/calibration';
 import { saveSetting } from '../context/settings';
 import { typedCalibration } from '../records/calibration';
+import { toInstant } from '../records/time';
 import { figureText, figureValue, measure, play, setAppState, starve, stored } from '../testing/listening';
 import { isRecording, phoneMicrophone } from '../testing/native/audio';
 import { openApp, seedWatch, tap, type } from '../testing/phoneApp';
+import { START, watchFields } from '../testing/store';
 import { resultAt } from '../testing/takes';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-keep-awake', () => {
-  const locks = { activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() };
   const { useEffect } = jest.requireActual('react');
-  const useKeepAwake = () => useEffect(() => (locks.activateKeepAwakeAsync(), locks.deactivateKeepAwake), []);
-  return { ...locks, useKeepAwake };
+  const locks = { held: 0 };
+  const hold = () => {
+    locks.held++;
+    return () => void locks.held--;
+  };
+  return { locks, useKeepAwake: () => useEffect(hold, []) };
 });
 
 const FAST = { seconds: 23, rateSecPerDay: 10, beatErrorMs: 0.4, amplitudeDeg: 270 };
@@ -192,6 +197,23 @@ describe('saving', () => {
     expect(screen.queryByText(/Pocket/)).toBeNull();
   });
 
+  test('the chooser draws a few of 1,000 watches, and finds the last', async () => {
+    await appStore().write((tx) =>
+      tx.saveAll(
+        'watch',
+        Array.from({ length: 1000 }, (_, i) => ({
+          id: tx.sources.newId(),
+          data: watchFields({ name: `Watch ${1000 + i}`, createdAt: toInstant(START) }),
+        })),
+      ),
+    );
+    await settleOnTab();
+    await tap('Save result');
+    expect((await screen.findAllByText(/^Watch 1\d{3}$/)).length).toBeLessThanOrEqual(30);
+    await type('Search', '1999');
+    await screen.findByText('Watch 1999');
+  });
+
   test('with an empty collection, the watch is added along with the result', async () => {
     await settleOnTab();
     await tap('Save result');
@@ -295,16 +317,14 @@ describe('the microphone', () => {
     ['a call that mutes the stream', () => play({ source: 'silence', seconds: 3.5 }), /went silent/],
     ['a changed sample rate', () => play({ seconds: 1, sampleRate: 16000 }), /the microphone changed/],
   ])('%s releases it, keeps the settled result and says what happened', async (_, interrupt, words) => {
-    jest.mocked(activateKeepAwakeAsync).mockClear();
     await startOn();
     await play(FAST, 0, 13);
-    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
-    jest.mocked(deactivateKeepAwake).mockClear();
+    expect(locks.held).toBe(1);
 
     await interrupt();
     await screen.findByText(words);
     expect(isRecording()).toBe(false);
-    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+    expect(locks.held).toBe(0);
     expect(figureValue('rate')).toBeCloseTo(10, 0);
     screen.getByRole('button', { name: 'Save result' });
   });

@@ -9,12 +9,14 @@ import SittingFigures from '../components/timegrapher/SittingFigures';
 import Tip from '../components/Tip';
 import { useLocale } from '../context/locale';
 import { useRecords } from '../context/useRecords';
+import { useWatch } from '../context/useWatch';
 import { listSittings } from '../db/timegrapher';
 import type { ScreenProps } from '../navigation/routes';
 
 export default function TimegrapherResults({ route }: ScreenProps<'TimegrapherResults'>) {
   const { t, format } = useLocale();
   const { watchId } = route.params;
+  const { data: watch } = useWatch(watchId);
   const query = useRecords(['sittings', watchId], (reader) => listSittings(reader, watchId));
   const rows = query.data?.flatMap((sitting) =>
     sitting.map((result) => ({ id: result.id, result, sitting })),
@@ -23,7 +25,14 @@ export default function TimegrapherResults({ route }: ScreenProps<'TimegrapherRe
   return (
     <ListPage
       title={t('results.title')}
-      above={<Loaded query={query} />}
+      above={
+        <>
+          <AppText tone="muted" centred>
+            {watch?.name}
+          </AppText>
+          <Loaded query={query} />
+        </>
+      }
       items={rows}
       renderItem={({ result, sitting }) => (
         <View style={layout.stack}>

@@ -8,6 +8,7 @@ import Details from '../Details';
 import Figure from '../Figure';
 import Page from '../Page';
 import CalibrationRow from '../timegrapher/CalibrationRow';
+import { useFigureTexts } from '../timegrapher/useFigureTexts';
 import Tip from '../Tip';
 
 const VERDICTS = { [-1]: 'slow', 0: 'leave', 1: 'fast' } as const;
@@ -18,8 +19,10 @@ interface Props {
   onAgain(): unknown;
 }
 
-export default function CoachAdvice({ advice: { averageSecPerDay, sign }, steps, onAgain }: Props) {
+export default function CoachAdvice({ advice, steps, onAgain }: Props) {
   const { t, format } = useLocale();
+  const texts = useFigureTexts();
+  const { averageSecPerDay, uncertaintySecPerDay, sign } = advice;
   const navigation = useNavigation();
   const rate = t('units.rate', { value: format.number(Math.abs(averageSecPerDay), 1) });
   return (
@@ -33,6 +36,7 @@ export default function CoachAdvice({ advice: { averageSecPerDay, sign }, steps,
         label={t('coach.average')}
         value={format.signed(averageSecPerDay)}
         unit={t('units.secPerDay')}
+        note={texts.uncertainty(uncertaintySecPerDay)}
       />
       <AppText kind="section" role="alert" centred>
         {t(`coach.${VERDICTS[sign]}`, { rate })}

@@ -7,7 +7,7 @@ import { useSetting } from '../../context/settings';
 import { useListener } from '../../context/useListener';
 import { useTakeGuard } from '../../context/useTakeGuard';
 import { getEscapement } from '../../db/timegrapher';
-import { COACH_POSITIONS } from '../../records/coach';
+import { COACH_POSITIONS, type CoachMeasurement } from '../../records/coach';
 import { corrected } from '../../records/takes';
 import { GOOD_SEC } from '../../timegrapher';
 import AppText from '../AppText';
@@ -19,7 +19,7 @@ import PlacementTips from '../timegrapher/PlacementTips';
 interface Props {
   watchId: string;
   position: (typeof COACH_POSITIONS)[number];
-  onMeasured(rateSecPerDay: number): unknown;
+  onMeasured(step: CoachMeasurement): unknown;
 }
 
 /** One position's measurement, which stops by itself once it is good. */
@@ -44,7 +44,7 @@ export default function CoachStep({ watchId, position, onMeasured }: Props) {
     ? {
         label: t(step < COACH_POSITIONS.length ? 'coach.continue' : 'coach.finish'),
         icon: 'arrow-forward',
-        onPress: () => onMeasured(measurement.rateSecPerDay),
+        onPress: () => onMeasured({ ...measurement, position }),
       }
     : null;
 

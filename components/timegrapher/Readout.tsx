@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RunOptions } from '../../context/listener';
 import { useLocale } from '../../context/locale';
 import type { Tone } from '../../context/themes';
@@ -11,6 +11,9 @@ import { NO_VALUE, useFigureTexts } from './useFigureTexts';
 
 /** A dash in the place of each digit, as on an instrument at rest. */
 const NO_RATE = '−−.−';
+
+/** Three fit the narrowest phone. With larger text they take more rows. */
+const CELL_WIDTH = 88;
 
 interface Props {
   /** What the run was told of the watch. */
@@ -31,8 +34,9 @@ interface CellProps {
 
 function Cell({ id, label, value, note, firm, noteTone = 'muted' }: CellProps) {
   const { hairline } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={[styles.cell, { borderColor: hairline }]}>
+    <View accessible style={[styles.cell, { borderColor: hairline, flexBasis: CELL_WIDTH * fontScale }]}>
       <AppText kind="label" tone="muted" centred>
         {label}
       </AppText>
@@ -62,9 +66,7 @@ export default function Readout({ measurement, standing, calibrated, options }: 
       ? { value: undefined, note: t(`timegrapher.withheld.${figure.reason}`) }
       : { value: figure && text(figure.value), note };
   const rate = (secPerDay: number) =>
-    standing === 'provisional'
-      ? format.isolate(`≈\u200a${format.signed(secPerDay, 0)}`)
-      : texts.rate(secPerDay);
+    standing === 'provisional' ? `≈\u200a${format.signed(secPerDay, 0)}` : texts.rate(secPerDay);
   const range = measurement && texts.uncertainty(measurement.rateUncertaintySecPerDay);
   const statedBph = options?.beatRateBph;
   const liftNote = options
@@ -132,6 +134,6 @@ const styles = StyleSheet.create({
   faint: { fontWeight: '300' },
   value: { fontVariant: ['tabular-nums'] },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  cell: { flexGrow: 1, flexBasis: 88, paddingTop: 6, borderTopWidth: 1 },
+  cell: { flexGrow: 1, paddingTop: 6, borderTopWidth: 1 },
   note: { fontSize: 12 },
 });

@@ -6,11 +6,9 @@ export const NO_VALUE = '—';
 /** The timegrapher's figures in words, the same wherever they are shown. */
 export function useFigureTexts() {
   const { t, format } = useLocale();
-  // Rounded up, so that it never claims more than was measured.
+  // Rounded up, so that it never claims more than was measured. The ± stands where the language puts a sign.
   const uncertainty = (secPerDay: number) =>
-    t('units.rate', {
-      value: format.isolate(`±${format.number(Math.max(1, Math.ceil(10 * secPerDay)) / 10, 1)}`),
-    });
+    format.rate(Math.max(1, Math.ceil(10 * secPerDay)) / 10).replace('+', '±');
   return {
     /** Tenths are left off where they would mean nothing. */
     rate: (secPerDay: number) => format.signed(secPerDay, Math.abs(secPerDay) < 100 ? 1 : 0),
