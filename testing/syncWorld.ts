@@ -9,6 +9,7 @@ import { listLostEdits } from '../sync/lostEdits';
 import { readStatus } from '../sync/status';
 import { addWatch } from './backup';
 import { memoryPhotoFiles, START, watchFields } from './store';
+import { memorySecrets } from './secrets';
 import { createTestServer } from './testServer';
 
 export const SERVER = 'https://sync.test';
@@ -21,15 +22,6 @@ const guarded = (target, before) =>
   Object.fromEntries(
     Object.entries(target).map(([name, call]) => [name, async (...args) => (before(), call(...args))]),
   );
-
-function memorySecrets() {
-  let secret = null;
-  return {
-    read: async () => secret,
-    write: async (text) => void (secret = text),
-    remove: async () => void (secret = null),
-  };
-}
 
 /** One phone: the real store and sync client, on a clock, a network and a power supply that a test controls. */
 class Device {
