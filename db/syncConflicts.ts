@@ -1,4 +1,4 @@
-import { isParent, parentIds, watchIdOf, type TrackedVersion } from '../records/lineage';
+import { EDIT_ID_LENGTH, isParent, parentIds, watchIdOf, type TrackedVersion } from '../records/lineage';
 import { RECORD_TYPES } from '../records/shapes';
 import { DAY_MS } from '../records/time';
 import { DELETED_PHOTO_DAYS } from './photos';
@@ -84,7 +84,13 @@ export interface LostVersion {
   version: TrackedVersion;
 }
 
-export function keepLost(tx: Transaction, lost: readonly LostVersion[]): Promise<void> {
+const AMONG_KEYS = '(topic, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+const keysOf = (lost: readonly LostVersion[]) =>
+  JSON.stringify(lost.map(({ topic, version }) => [topic, version.id]));
+
+/** An earlier lost version of the same record is not overwritten: it becomes a topic of its own. */
+export async function keepLost(tx: Transaction, lost: readonly LostVersion[]): Promise<void> {
+  if (lost.length === 0) return;
   const now = tx.sources.now();
   const rows = lost.map(({ topic, watchId, version }) => [
     topic,
@@ -93,7 +99,11 @@ export function keepLost(tx: Transaction, lost: readonly LostVersion[]): Promise
     now,
     versionJson(version),
   ]);
-  return insertRows(tx, 'lostEdits', rows);
+  await tx.run(
+    `UPDATE OR REPLACE lostEdits SET topic = id || ' ' || substr(version ->> 'edits', 1, ${EDIT_ID_LENGTH}) WHERE ${AMONG_KEYS}`,
+    [keysOf(lost)],
+  );
+  await insertRows(tx, 'lostEdits', rows);
 }
 
 /** Newest first. With no `topic`, all of them. */
@@ -110,9 +120,6 @@ export const countLostTopics = (reader: Reader): Promise<number> =>
 
 export async function forgetLost(tx: Transaction, lost: readonly LostVersion[]): Promise<void> {
   if (lost.length === 0) return;
-  await tx.run(
-    'DELETE FROM lostEdits WHERE (topic, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
-    [JSON.stringify(lost.map(({ topic, version }) => [topic, version.id]))],
-  );
+  await tx.run(`DELETE FROM lostEdits WHERE ${AMONG_KEYS}`, [keysOf(lost)]);
   tx.changed.add('records');
 }

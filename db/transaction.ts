@@ -31,8 +31,14 @@ export function upsertSql(columns: readonly string[], merges: Record<string, str
       .join(', ')}`;
 }
 
+/** A version from elsewhere starts a history of its own, unless it changes nothing but the stamp. */
+const ONLY_RESTAMPED = 'excluded.ownEdit IS NULL AND data = excluded.data';
 const WRITE_EDITS = upsertSql([...ROW_COLUMNS, 'edits', 'ownEdit', 'editedAt'], {
-  edits: `substr(excluded.edits || replace(edits, excluded.edits, ''), 1, ${EDITS_KEPT * EDIT_ID_LENGTH})`,
+  edits: `CASE
+    WHEN ${ONLY_RESTAMPED} THEN edits
+    WHEN excluded.ownEdit IS NULL THEN excluded.edits
+    ELSE substr(excluded.edits || replace(edits, excluded.edits, ''), 1, ${EDITS_KEPT * EDIT_ID_LENGTH}) END`,
+  ownEdit: `iif(${ONLY_RESTAMPED}, ownEdit, excluded.ownEdit)`,
   replacedAt: 'iif(editedAt IS NULL, updatedAt, replacedAt)',
   deletedWith: 'NULL',
   refused: '0',
@@ -43,6 +49,7 @@ export class Transaction implements Reader {
   readonly changed = new Set<Topic>();
   /** The parents of each record that this write deletes. */
   private readonly deleted = new Map<string, string[]>();
+  private readonly ownStamps = new Set<string>();
   private editId?: string;
   private editTime?: number;
 
@@ -62,7 +69,9 @@ export class Transaction implements Reader {
 
   /** A stamp for an edit made now. It exceeds the version that it replaces, whatever the clock says. */
   stampAfter(replaced?: Pick<RecordVersion, 'updatedAt'>): string {
-    return toInstant(Math.max(this.editedAt(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0));
+    const stamp = toInstant(Math.max(this.editedAt(), replaced ? Date.parse(replaced.updatedAt) + 1 : 0));
+    this.ownStamps.add(stamp);
+    return stamp;
   }
 
   /** Creates or edits a record, and returns its id. */
@@ -111,7 +120,7 @@ export class Transaction implements Reader {
       if (deleting.length > 0)
         for (const [id, before] of await getVersions(this, deleting)) this.deleted.set(id, parentIds(before));
       const rows = chunk.map((version) => {
-        const own = pending && Date.parse(version.updatedAt) >= now;
+        const own = pending && this.ownStamps.has(version.updatedAt);
         return [...toRow(version, pending), edit, own ? edit : null, own ? now : null];
       });
       await this.run(WRITE_EDITS, [JSON.stringify(rows)]);

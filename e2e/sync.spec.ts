@@ -20,6 +20,16 @@ const test = base.extend({
 
 const newEmail = () => `${randomUUID()}@example.com`;
 
+/** Signs this profile and a new one in to one account, and leaves both on the Collection. */
+async function joinedBySecond(first, newProfile, server) {
+  const [email, second] = [newEmail(), await newProfile()];
+  for (const page of [first, second]) {
+    await signIn(page, server, email);
+    await openTab(page, 'Collection');
+  }
+  return second;
+}
+
 /** From the Collection and back to it. */
 async function rename(page, from, to) {
   await tap(page, new RegExp(from));
@@ -42,7 +52,6 @@ test('two profiles exchange a watch with its photo, an offline edit and a delete
   newProfile,
   server,
 }) => {
-  const email = newEmail();
   await openApp(first);
   await tap(first, 'Add a watch');
   await field(first, 'Name').fill('Diver');
@@ -53,12 +62,7 @@ test('two profiles exchange a watch with its photo, an offline edit and a delete
   await addWatch(first, 'Pilot');
   await tap(first, 'Back');
   const picture = await pictureOf(first, 'Diver');
-  await signIn(first, server, email);
-  await openTab(first, 'Collection');
-
-  const second = await newProfile();
-  await signIn(second, server, email);
-  await openTab(second, 'Collection');
+  const second = await joinedBySecond(first, newProfile, server);
   expect(await pictureOf(second, 'Diver')).toBe(picture);
 
   await second.context().setOffline(true);
@@ -99,15 +103,10 @@ test('the profile whose edit lost says so on the Collection, and puts it back', 
   newProfile,
   server,
 }) => {
-  const email = newEmail();
   await openApp(first);
   await addWatch(first, 'Diver');
   await tap(first, 'Back');
-  await signIn(first, server, email);
-  await openTab(first, 'Collection');
-  const second = await newProfile();
-  await signIn(second, server, email);
-  await openTab(second, 'Collection');
+  const second = await joinedBySecond(first, newProfile, server);
 
   await first.context().setOffline(true);
   await rename(first, 'Diver', 'Earlier');

@@ -94,7 +94,9 @@ test('a phone with no server is given one, signs in, and exchanges watches and p
   expect(await collectionOf(thisDevice())).toEqual(await collectionOf(other));
   expect(JSON.parse(keychain.get('sync.credentials'))).toMatchObject({ email, server: server.url });
   const { token } = JSON.parse(keychain.get('sync.credentials'));
-  expect(JSON.stringify(await appStore().read((db) => db.all('SELECT * FROM settings')))).not.toContain(token);
+  expect(JSON.stringify(await appStore().read((db) => db.all('SELECT * FROM settings')))).not.toContain(
+    token,
+  );
 });
 
 test('a new code can be sent after half a minute', async () => {

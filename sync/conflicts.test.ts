@@ -211,6 +211,18 @@ test('a reading saved from a form that was open while its watch vanished can be 
   expect(await agree(b, a)).toEqual(['manualReading', 'session', 'watch']);
 });
 
+test('a record that is lost twice to one watch keeps both versions', async () => {
+  const { a, b, id } = await world.pair();
+  await a.write((tx) => deleteWatch(tx, id));
+  for (const note of ['First', 'Second']) {
+    await b.write((tx) =>
+      tx.save('wearEntry', { watchId: id, date: '2026-03-01', note }, wearEntryId(id, '2026-03-01')),
+    );
+    await agree(a, b);
+  }
+  expect((await b.lostEdits()).map(({ versions }) => versions[0].data.note)).toEqual(['Second', 'First']);
+});
+
 test('an edit can’t be put back under a watch that was since deleted on this device', async () => {
   const { a, b, id } = await world.pair({ readings: 1 });
   await a.write(async (tx) => deleteSession(tx, (await listSessions(tx, id))[0]));
@@ -233,20 +245,23 @@ test('a replace that brings a deleted watch back does not bring what the backup 
   expect(await collectionOf(b)).toEqual(backedUp);
 });
 
-test('an old backup merged on a new phone before signing in overrides nothing newer', async () => {
-  const { a, id, readingIds } = await world.pair({ readings: 2 });
-  const backup = await backUp(a);
-  await a.rename(id, 'Newer');
-  await a.write((tx) => tx.remove([readingIds[0]]));
-  await a.sync();
-  const latest = await collectionOf(a);
-  const phone = await world.addDevice({ signedIn: false });
-  await restoreFrom(phone, backup, 'merge');
-  await phone.signIn();
-  await agree(phone, a);
-  expect(await collectionOf(phone)).toEqual(latest);
-  expect([...(await a.lostEdits()), ...(await phone.lostEdits())]).toEqual([]);
-});
+test.each([0, -365])(
+  'an old backup merged on a new phone that is %d days off overrides nothing newer',
+  async (days) => {
+    const { a, id, readingIds } = await world.pair({ readings: 2 });
+    const backup = await backUp(a);
+    await a.rename(id, 'Newer');
+    await a.write((tx) => tx.remove([readingIds[0]]));
+    await a.sync();
+    const latest = await collectionOf(a);
+    const phone = await world.addDevice({ signedIn: false, skewMs: days * DAY_MS });
+    await restoreFrom(phone, backup, 'merge');
+    await phone.signIn();
+    await agree(phone, a);
+    expect(await collectionOf(phone)).toEqual(latest);
+    expect([...(await a.lostEdits()), ...(await phone.lostEdits())]).toEqual([]);
+  },
+);
 
 test('an edit that reached the server through another device’s restore is still reported when it loses', async () => {
   const { a, b, id } = await world.pair();
@@ -258,6 +273,24 @@ test('an edit that reached the server through another device’s restore is stil
   await agree(b, a, c);
   expect(await a.lostEdits()).toMatchObject([{ differences: [{ mine: 'Edited', current: 'Later' }] }]);
 });
+
+test.each(['its author', 'another'])(
+  'a reading that %s restored over itself is still reported when lost',
+  async (who) => {
+    const { a, b, id } = await world.pair();
+    const c = await world.addDevice();
+    await c.sync();
+    a.skewMs = 60_000;
+    await a.write((tx) => addReadingOn(tx, id, 0, 0));
+    const backup = await backUp(a);
+    await syncAll(a, b);
+    await restoreFrom(who === 'another' ? b : a, backup, 'merge');
+    await syncAll(b, a);
+    await c.write((tx) => deleteWatch(tx, id));
+    await agree(c, a, b);
+    expect(await a.lostEdits()).toMatchObject([{ cause: 'deleted', versions: { length: 2 } }]);
+  },
+);
 
 test('what another device deleted is forgotten after 30 days', async () => {
   const { a, b, id } = await world.pair({ readings: 1 });

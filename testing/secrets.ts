@@ -6,4 +6,3 @@ export function memorySecrets() {
     remove: async () => void (secret = null),
   };
 }
-

@@ -106,6 +106,7 @@ async function edit(name, device, step, run) {
     if (old?.updatedAt === row?.updatedAt && (old && markOf(old)) === (row && markOf(row))) continue;
     if (old && !(row && markOf(row) === markOf(old))) run.owed.delete(markOf(old));
     if (row && claims && markOf(row)) run.owed.add(markOf(row));
+    if (row && !claims && Date.parse(row.updatedAt) > run.world.now) run.restoredAhead.add(id);
     run.lastEdits.set(id, row && claims ? row : null);
     if (row?.deleted && ['watch', 'session'].includes(row.type)) run.deletedParents.add(id);
     if (row && !row.deleted)
@@ -202,7 +203,16 @@ export const histories = fc.record({
   steps: fc.array(step, { maxLength: 100, size: 'max' }),
 });
 
-async function checkEnd({ world, devices, owed, lastEdits, clockWasSet, deletedParents, parents }) {
+async function checkEnd({
+  world,
+  devices,
+  owed,
+  lastEdits,
+  restoredAhead,
+  clockWasSet,
+  deletedParents,
+  parents,
+}) {
   const newcomer = await world.addDevice();
   await syncAll(newcomer);
   const rows = rowsOf(newcomer);
@@ -232,7 +242,8 @@ async function checkEnd({ world, devices, owed, lastEdits, clockWasSet, deletedP
 
   // A clock that was set leaves the order of edits open, and a deleted parent overrides its records.
   for (const [id, last] of clockWasSet ? [] : lastEdits) {
-    if (!last || parents.get(id)?.some((parent) => deletedParents.has(parent))) continue;
+    if (!last || restoredAhead.has(id) || parents.get(id)?.some((parent) => deletedParents.has(parent)))
+      continue;
     assert.equal(
       live.has(id) && markOf(live.get(id)),
       !last.deleted && markOf(last),
@@ -256,6 +267,8 @@ export async function playHistory(world, { skews, lateJoiner, steps }) {
     /** Marks that no owner has knowingly overwritten, deleted or dismissed. */
     owed: new Set(),
     lastEdits: new Map(),
+    /** Records that a backup gave a stamp from a fast clock, which no device can correct. */
+    restoredAhead: new Set(),
     parents: new Map(),
     deletedParents: new Set(),
   };

@@ -15,12 +15,17 @@ export const network = { connected: true };
 
 function send(id, { method, url, headers, data, responseType }) {
   const fail = ({ message }) => emit('didCompleteNetworkResponse', id, message, false);
-  if (!network.connected) return setImmediate(fail, new Error('The Internet connection appears to be offline.'));
+  if (!network.connected)
+    return setImmediate(fail, new Error('The Internet connection appears to be offline.'));
   const call = request(url, { method, headers, agent: false }, async (reply) => {
     const chunks = [];
     for await (const chunk of reply) chunks.push(chunk);
     emit('didReceiveNetworkResponse', id, reply.statusCode, reply.headers, url);
-    emit('didReceiveNetworkData', id, Buffer.concat(chunks).toString(responseType === 'base64' ? 'base64' : 'utf8'));
+    emit(
+      'didReceiveNetworkData',
+      id,
+      Buffer.concat(chunks).toString(responseType === 'base64' ? 'base64' : 'utf8'),
+    );
     emit('didCompleteNetworkResponse', id, '', false);
   });
   call.on('error', fail).end(data.base64 ? Buffer.from(data.base64, 'base64') : data.string);
