@@ -47,11 +47,14 @@ export function fromWire({ data: sent, ...record }: WireRecord): TrackedVersion 
 export const sameContent = (a: RecordVersion, b: RecordVersion): boolean =>
   compareVersions({ ...a, updatedAt: b.updatedAt }, b) === 0;
 
+/** The stamp as the app writes it: in UTC, and with any digits past the millisecond kept. */
+export function stampInUtc(stamp: string): string {
+  const finerDigits = /\.\d{3}(\d+)/.exec(stamp)?.[1] ?? '';
+  return toInstant(Date.parse(stamp)).replace('Z', `${finerDigits}Z`);
+}
+
 /**
  * A stamp later than `stamp` by less than a millisecond. Sync's own repairs take it, so that
  * they replace the version that they repair, and never an edit that the owner made to that version.
  */
-export function justAfter(stamp: string): string {
-  const finerDigits = /\.\d{3}(\d+)/.exec(stamp)?.[1] ?? '';
-  return toInstant(Date.parse(stamp)).replace('Z', `${finerDigits}1Z`);
-}
+export const justAfter = (stamp: string): string => stampInUtc(stamp).replace('Z', '1Z');
