@@ -26,8 +26,8 @@ export type Refusal =
 
 export type Checked = { ok: true; backup: CheckedBackup } | ({ ok: false } & Refusal);
 
-/** Each commit rewrites most of the table's index, so they are few. */
-const RECORDS_A_COMMIT = 10_000;
+/** Records wait in memory for this much of the file. Each commit rewrites most of the table's index, so they are few. */
+const BYTES_A_COMMIT = 4 * 1024 * 1024;
 
 function refusalOf({ format, version, lists }: Outline, ending: Ending): Refusal | null {
   if (ending === 'empty') return { problem: 'empty' };
@@ -51,6 +51,7 @@ async function setAside({ store, files }: Device, source: ByteSource, onProgress
       await addIncoming(tx, page.splice(0));
     });
   let position = 0;
+  let unflushed = 0;
   // Reading goes on past a bad record: the version may come last, and an unknown one is the better reason.
   let badRecord: Refusal | undefined;
 
@@ -60,7 +61,11 @@ async function setAside({ store, files }: Device, source: ByteSource, onProgress
       if (version) page.push(version);
       else badRecord ??= { problem: 'badRecord', position };
     }
-    if (page.length >= RECORDS_A_COMMIT) await flush();
+    unflushed += bytes;
+    if (unflushed >= BYTES_A_COMMIT && page.length > 0) {
+      await flush();
+      unflushed = 0;
+    }
     for (const photo of photos.map(readPhoto)) {
       if (!photo) backup.damagedPhotos += 1;
       else {
