@@ -18,7 +18,7 @@ export interface Outline {
 
 export type Ending = 'complete' | 'empty' | 'cutOff' | 'notJson' | 'notUnicode' | 'tooLarge';
 
-const PIECE_BYTES = 256 * 1024;
+const PIECE_BYTES = 64 * 1024;
 /** The parser holds one entry at a time. This leaves room for the largest photo that syncs, even in UTF-16. */
 export const MAX_ENTRY_BYTES = 3 * WIRE_LIMITS.photoBytes;
 const MAX_DEPTH = 2 * WIRE_LIMITS.dataDepth;

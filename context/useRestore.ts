@@ -22,7 +22,7 @@ export interface Ready {
 }
 
 type Stage =
-  { name: 'unread' } | { name: 'refused'; refusal: Refusal } | Ready | { name: 'done'; changes: Changes };
+  { name: 'opening' | 'unread' } | { name: 'refused'; refusal: Refusal } | Ready | { name: 'done'; changes: Changes };
 
 /** The device holds one checked backup, so a screen that is leaving clears its own before the next is read. */
 const inTurn = pLimit(1);
@@ -38,13 +38,13 @@ async function prepare(backup: CheckedBackup, step: StartStep): Promise<Ready> {
 export function useRestore(file: PickedFile | null) {
   const { t } = useLocale();
   const { status, run, cancel } = useJob();
-  const [stage, setStage] = useState<Stage>({ name: 'unread' });
+  const [stage, setStage] = useState<Stage>({ name: 'opening' });
 
   const read = useCallback(
     () =>
       run(async (step) => {
-        if (!file) return;
         setStage({ name: 'unread' });
+        if (!file) return;
         const onProgress = step('restore.checking');
         const checked = await inTurn(() => checkBackup(thisDevice(), file, onProgress));
         setStage(checked.ok ? await prepare(checked.backup, step) : { name: 'refused', refusal: checked });

@@ -38,6 +38,8 @@ export default function Restore({ navigation }: ScreenProps<'Restore'>) {
     if (agreed) await restore(ready, mode);
   };
 
+  if (stage.name === 'opening') return <Page {...frame} />;
+
   if (status) {
     return (
       <Page {...frame}>
