@@ -73,7 +73,7 @@ async function setAside({ store, files }: Device, source: ByteSource, onProgress
         if (await setPhotoAside(files, photo.id, photo.bytes)) backup.newFiles.add(photo.id);
       }
     }
-    advance(bytes);
+    await advance(bytes);
   });
 
   const refusal = refusalOf(outline, ending) ?? badRecord;

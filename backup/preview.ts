@@ -43,7 +43,7 @@ export async function previewRestore(
       if (theirs.type === 'photo' && !backup.photos.has(theirs.id)) found.photosWithoutPictures += 1;
       if (isLive(ours) && backup.newFiles.has(ours.id)) found.repairedPhotos += 1;
     }
-    advance(page.length);
+    await advance(page.length);
   }
   return { ...found, changes, deletedSince: changes.mergeWithDeleted.add.total - changes.merge.add.total };
 }

@@ -34,7 +34,7 @@ async function writeRecords(
   writer: VersionWriter,
   mode: RestoreMode,
   ids: string[],
-  advance: (steps: number) => void,
+  advance: (steps: number) => Promise<void>,
 ): Promise<Changes> {
   const rule = ruleFor(mode, await parentsDeletedSince(tx));
   const restore = {
@@ -62,7 +62,7 @@ async function writeRecords(
     await writer.write(writes);
     for (const { previous, written } of visible) countChange(changes, previous, written);
     copied += copies.length;
-    advance(page.length);
+    await advance(page.length);
   }
   if (copied > 0) await addRestore(tx, restore);
   return changes;
@@ -90,7 +90,7 @@ export function restoreBackup(
       if (!backup.newFiles.has(id)) continue;
       await putPhotoInPlace(files, id);
       writer.photosToUpload.add(id);
-      advance(PHOTO_STEPS);
+      await advance(PHOTO_STEPS);
     }
     await writer.finish(files);
     await resetIncoming(tx, null);

@@ -49,12 +49,15 @@ it('replace reaches every device, and its undo does too', async () => {
   await expectEverywhere(before);
 });
 
-it.each([0, -365, 365])('replace beats a deletion that it had not seen, with a clock %i days off', async (days) => {
-  await onTablet(deleteDiver);
-  phone.skewMs = days * DAY_MS;
-  await restoreFrom(phone, file, 'replace');
-  await expectEverywhere(backedUp);
-});
+it.each([0, -365, 365])(
+  'replace beats a deletion that it had not seen, with a clock %i days off',
+  async (days) => {
+    await onTablet(deleteDiver);
+    phone.skewMs = days * DAY_MS;
+    await restoreFrom(phone, file, 'replace');
+    await expectEverywhere(backedUp);
+  },
+);
 
 it('replace beats an edit that it had not seen, whose author is told, and keeps a watch that it had not seen', async () => {
   await onTablet((device) => renameWatch(device, diver.id, 'Renamed'));
@@ -88,16 +91,19 @@ it('a merge on a new phone gives way to newer edits in the account', async () =>
   await expectEverywhere(await collectionOf(tablet), newPhone);
 });
 
-it.each(['before', 'after'])('an undo %s the first sign-in deletes nothing from the account', async (when) => {
-  const newPhone = await world.addDevice({ signedIn: false });
-  await restoreFrom(newPhone, file, 'replace');
-  if (when === 'before') await undoRestore(newPhone);
-  await newPhone.signIn();
-  await syncAll(newPhone);
-  later();
-  await undoRestore(newPhone);
-  await expectEverywhere(backedUp, newPhone);
-});
+it.each(['before', 'after'])(
+  'an undo %s the first sign-in deletes nothing from the account',
+  async (when) => {
+    const newPhone = await world.addDevice({ signedIn: false });
+    await restoreFrom(newPhone, file, 'replace');
+    if (when === 'before') await undoRestore(newPhone);
+    await newPhone.signIn();
+    await syncAll(newPhone);
+    later();
+    await undoRestore(newPhone);
+    await expectEverywhere(backedUp, newPhone);
+  },
+);
 
 it("pictures reach the other devices of another account than the backup's", async () => {
   const strangers = [await world.addDevice({ signedIn: false }), await world.addDevice({ signedIn: false })];

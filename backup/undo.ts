@@ -79,7 +79,7 @@ async function planUndo(
       if (result) for (const parent of parentIds(result)) inUse.add(parent);
     }
     await apply?.(reversals);
-    advance(page.length);
+    await advance(page.length);
   }
   return outcome;
 }

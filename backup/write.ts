@@ -33,7 +33,7 @@ export async function writeBackup(
     await eachVersionAsJson(reader, async (page, first) => {
       await startLine(first);
       await write(page.join(',\n'));
-      advance(page.length);
+      await advance(page.length);
     });
     await write('\n]');
     return { watches: await countWatches(reader), photos, advance };
@@ -49,7 +49,7 @@ export async function writeBackup(
       await writePhoto(write, id, bytes);
       written += 1;
     }
-    advance(PHOTO_STEPS);
+    await advance(PHOTO_STEPS);
   }
   await write('\n]}\n');
   return { watches, photos: written, missingPhotos: photos.length - written };

@@ -1,10 +1,11 @@
-import { accountOf } from '../db/syncState';
-import { appStore } from './appStore';
+import { accountSetting } from '../db/syncState';
+import { getSetting } from './settings';
+import { syncRecordsNow } from './sync';
 import type { StartStep } from './useJob';
 
-/** Resolves to whether this device now has everything that its account has. */
+/** Resolves to whether this device now has every record that its account has. */
 export async function syncFirst(step: StartStep): Promise<boolean> {
-  if ((await appStore().read(accountOf)) === null) return true;
+  if (getSetting(accountSetting) === null) return true;
   step('restore.syncing');
-  return false;
+  return syncRecordsNow();
 }

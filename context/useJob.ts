@@ -7,12 +7,14 @@ export interface JobStatus {
   fraction: number;
 }
 
-/** Starts a step of a job, and returns the way to report on it. Both throw once the job is cancelled. */
+/** Starts a step of a job, and returns the way to report on it. Both fail once the job is cancelled. */
 export type StartStep = (label: TranslationKey) => OnProgress;
+
+const SMALLEST_STEP = 0.01;
 
 class Cancelled extends Error {}
 
-/** Long work with a progress bar. Cancelling it, or leaving the screen, stops it at its next report. */
+/** Long work in named steps. Cancelling it, or leaving the screen, stops it at its next report. */
 export function useJob() {
   const [status, setStatus] = useState<JobStatus | null>(null);
   const current = useRef<object | null>(null);
@@ -26,14 +28,21 @@ export function useJob() {
   const run = useCallback(
     async (work: (step: StartStep) => Promise<void>): Promise<void> => {
       const job = (current.current = {});
+      const stopIfCancelled = () => {
+        if (current.current !== job) throw new Cancelled();
+      };
       const step: StartStep = (label) => {
-        let percent = -1;
-        const report = (fraction: number) => {
-          if (current.current !== job) throw new Cancelled();
-          if (percent !== (percent = Math.round(100 * fraction))) setStatus({ label, fraction });
+        stopIfCancelled();
+        setStatus({ label, fraction: 0 });
+        let shown = 0;
+        return async (fraction) => {
+          stopIfCancelled();
+          if (fraction - shown < SMALLEST_STEP) return;
+          setStatus({ label, fraction: (shown = fraction) });
+          // A phone's file calls don't wait, so without this the screen could neither draw nor take a tap.
+          await new Promise((resume) => setTimeout(resume));
+          stopIfCancelled();
         };
-        report(0);
-        return report;
       };
       try {
         await work(step);

@@ -22,7 +22,10 @@ export interface Ready {
 }
 
 type Stage =
-  { name: 'opening' | 'unread' } | { name: 'refused'; refusal: Refusal } | Ready | { name: 'done'; changes: Changes };
+  | { name: 'opening' | 'unread' }
+  | { name: 'refused'; refusal: Refusal }
+  | Ready
+  | { name: 'done'; changes: Changes };
 
 /** The device holds one checked backup, so a screen that is leaving clears its own before the next is read. */
 const inTurn = pLimit(1);

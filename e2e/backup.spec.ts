@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { translations } from '../locales';
 import { expectAccessible } from './access';
 import { addWatch, button, choose, expect, field, heading, openApp, openTab, tap, test, text } from './app';
 import { contentsOf, downloadBackup, pickBackup } from './backups';
+import { LOOKS } from './looks';
 import { addPhoto } from './photos';
 import { addReading } from './readings';
+import { signIn, syncNow } from './sync';
 
 const VERSION_1 = readFileSync('backup/fixtures/version-1.json');
 const group = (page, name) => page.getByRole('group', { name, exact: true });
@@ -107,33 +108,67 @@ test('a bad file is refused with its cause and changes nothing', async ({ page }
   expect(contentsOf(await downloadBackup(page))).toEqual(contentsOf(before));
 });
 
-for (const [name, language, colorScheme] of [
-  ['light', 'en', 'light'],
-  ['dark', 'de', 'dark'],
-  ['Arabic', 'ar', 'light'],
-]) {
+test('a replace syncs first, reaches the other device, and says when it could not sync', async ({
+  page,
+  browser,
+  baseURL,
+  server,
+}) => {
+  const email = 'restorer@example.com';
+  await openApp(page);
+  await addWatch(page, 'Kept');
+  const file = await downloadBackup(page);
+  await signIn(page, server, email);
+  await tap(page, 'Back');
+  const other = await browser.newPage({ baseURL });
+  await openApp(other);
+  await addWatch(other, 'Elsewhere');
+  await tap(other, 'Back');
+  await page.route('**/sync**', (route) => route.abort());
+  await signIn(other, server, email);
+
+  await pickBackup(page, file);
+  await expect(text(page, 'This device could not sync')).toBeVisible();
+  await choose(page, 'Replace');
+  await tap(page, 'Replace my collection');
+  await page.unroute('**/sync**');
+  await tap(page, 'Replace');
+  await expect(heading(page, 'Your collection has just changed')).toBeVisible();
+  await tap(page, 'OK');
+  await expect(group(page, 'Will remove')).toContainText('Elsewhere');
+  await tap(page, 'Replace my collection');
+  await tap(page, 'Replace');
+  await tap(page, 'Done');
+
+  for (const device of [page, other]) {
+    await syncNow(device);
+    await expect(text(device, 'Kept')).toBeVisible();
+    await expect(text(device, 'Elsewhere')).toHaveCount(0);
+  }
+  await other.close();
+});
+
+for (const { name, options, t } of LOOKS) {
   test.describe(name, () => {
-    test.use({ locale: language, colorScheme });
+    test.use(options);
     test('the backup screens are accessible', async ({ page }) => {
-      const { backup, restore, undoRestore, onboarding, tabs } = translations[language];
-      const check = async (words) => {
-        await expect(page.getByText(words).filter({ visible: true }).first()).toBeVisible();
+      const check = async (key) => {
+        await text(page, t(key)).first().scrollIntoViewIfNeeded();
         await expectAccessible(page);
       };
-      await openApp(page, { ads: onboarding.ads.decline });
-      await openTab(page, tabs.settings);
-      await pickBackup(page, 'no backup', backup.restore);
-      await check(restore.refused);
-      await pickBackup(page, VERSION_1, restore.chooseAnother);
-      await check(restore.will.add);
-      await tap(page, restore.merge.action);
-      await check(restore.restored);
-      await tap(page, undoRestore.action);
-      await check(restore.will.remove);
-      await tap(page, translations[language].common.back);
-      await tap(page, backup.export);
-      await page.getByText(backup.written).scrollIntoViewIfNeeded();
-      await check(backup.written);
+      await openApp(page, { ads: t('onboarding.ads.decline') });
+      await openTab(page, t('tabs.settings'));
+      await pickBackup(page, 'no backup', t('backup.restore'));
+      await check('restore.refused');
+      await pickBackup(page, VERSION_1, t('restore.chooseAnother'));
+      await check('restore.will.add');
+      await tap(page, t('restore.merge.action'));
+      await check('restore.restored');
+      await tap(page, t('undoRestore.action'));
+      await check('restore.will.remove');
+      await tap(page, t('common.back'));
+      await tap(page, t('backup.export'));
+      await check('backup.written');
     });
   });
 }

@@ -119,3 +119,27 @@ test('a full disk while the file is read is told, and it can be read again', asy
   await screen.findByText('The backup is restored.');
   expect(await collectionOf(thisDevice())).toEqual(await collectionOf(other));
 });
+
+test('cancelling a restore changes nothing and returns to the preview', async () => {
+  const other = await openDevice();
+  await addWatch(other, 'Pilot', { pictures: [[4, 5]] });
+  await pick(await backUp(other));
+  await screen.findByLabelText('Will add');
+  const { files } = thisDevice();
+  const { read } = files;
+  let carryOn;
+  const held = new Promise((resolve) => (carryOn = resolve));
+  const reading = jest.spyOn(files, 'read').mockImplementationOnce((path) => held.then(() => read(path)));
+
+  await tap('Merge into my collection');
+  await waitFor(() => expect(reading).toHaveBeenCalled());
+  expect(screen.getByRole('progressbar', { name: 'Restoring…' })).toBeTruthy();
+  await tap('Cancel');
+  carryOn();
+  reading.mockRestore();
+  expect(await collectionOf(thisDevice())).toEqual({});
+
+  await tap('Merge into my collection');
+  await screen.findByText('The backup is restored.');
+  expect(await collectionOf(thisDevice())).toEqual(await collectionOf(other));
+});

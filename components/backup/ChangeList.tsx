@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { EFFECTS, type Changes } from '../../backup/changes';
+import { EFFECTS, type Changes, type Effect } from '../../backup/changes';
 import { useLocale } from '../../context/locale';
 import { layout } from '../metrics';
 import TallyCard from './TallyCard';
@@ -9,9 +9,11 @@ const ICONS = { add: 'add-circle', change: 'create', remove: 'remove-circle' } a
 /** What a restore or an undo will do, or did. */
 export default function ChangeList({ changes, tense }: { changes: Changes; tense: 'will' | 'did' }) {
   const { t } = useLocale();
+  const isIdle = (effect: Effect) => Number(changes[effect].total === 0);
+  const effects = [...EFFECTS].sort((a, b) => isIdle(a) - isIdle(b));
   return (
     <View style={layout.stack}>
-      {EFFECTS.map((effect) => (
+      {effects.map((effect) => (
         <TallyCard
           key={effect}
           title={t(`restore.${tense}.${effect}`)}

@@ -38,7 +38,9 @@ export default function RestorePreview({ fileName, ready, mode, onChoose }: Prop
       {backup.damagedPhotos > 0 && (
         <Notice tone="warning" message={t('restore.damagedPhotos', { number: backup.damagedPhotos })} />
       )}
-      {contents.kinds.unknown !== undefined && <Notice tone="warning" message={t('restore.unknownRecords', { number: contents.kinds.unknown })} />}
+      {contents.kinds.unknown !== undefined && (
+        <Notice tone="warning" message={t('restore.unknownRecords', { number: contents.kinds.unknown })} />
+      )}
       {unsynced && <Notice tone="warning" message={t('restore.unsynced')} />}
 
       <Choices<RestoreMode>
