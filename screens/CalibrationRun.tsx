@@ -73,7 +73,7 @@ export default function CalibrationRun({ navigation, route }: ScreenProps<'Calib
         footer={<Button label={t('calibration.finish')} onPress={() => navigation.goBack()} />}
       >
         <CalibrationCard calibration={applied} />
-        <Tip>{t('calibration.applied', { rate: format.rate(applied.correctionSecPerDay) })}</Tip>
+        <Tip>{t('calibration.about')}</Tip>
       </Page>
     );
 

@@ -41,19 +41,17 @@ export default function Instrument({
   const { standing, measurement, quality, stableSec, messages } = toDisplay(state);
   const advice = messages.map(({ key }) => t(key)).join(' ');
   const urgent = message === undefined && messages.some((each) => each.urgent);
+  const denial = state.permission === 'denied' && (
+    <Notice tone="warning" title={t('timegrapher.denied.title')} message={t('timegrapher.denied.message')}>
+      <Button kind="outline" label={t('common.retry')} onPress={onStart} />
+    </Notice>
+  );
+  if (denial && !measurement) return denial;
 
   return (
     <View style={styles.instrument}>
       {state.listening && <KeepAwake />}
-      {state.permission === 'denied' && (
-        <Notice
-          tone="warning"
-          title={t('timegrapher.denied.title')}
-          message={t('timegrapher.denied.message')}
-        >
-          <Button kind="outline" label={t('common.retry')} onPress={onStart} />
-        </Notice>
-      )}
+      {denial}
       <View>
         <StatusLine standing={standing} quality={quality} />
         <Readout
