@@ -131,6 +131,16 @@ describe('a file that an editor saved again', () => {
     }
   });
 
+  it("keeps the digits past the millisecond that order sync's repairs", async () => {
+    const finer = '2026-01-01T00:00:00.0001Z';
+    const device = await openDevice();
+    await restoreFrom(
+      device,
+      edited({ records: [finer, AT].map((updatedAt) => ({ type: 'x', id: '1', updatedAt, data: {} })) }),
+    );
+    expect(await versionsOf(device)).toMatchObject([{ updatedAt: finer }]);
+  });
+
   it('keeps the later of two entries for one record', async () => {
     const entry = (updatedAt, a) => ({ type: 'x', id: '1', updatedAt, data: { a } });
     const device = await openDevice();

@@ -2,8 +2,9 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { buf as crc32 } from 'crc-32';
 import { z } from 'zod';
 import { recordId, type RecordVersion } from '../records/shapes';
-import { toInstant, toLocalDay } from '../records/time';
+import { toLocalDay } from '../records/time';
 import { wireRecordSchema } from '../sync/protocol';
+import { stampInUtc } from '../sync/versions';
 
 /** docs/backup.md describes the file. */
 export const FORMAT = 'watch-accuracy-backup';
@@ -29,7 +30,7 @@ export function readRecord(entry: unknown): RecordVersion | null {
   return {
     type,
     id,
-    updatedAt: toInstant(Date.parse(updatedAt)),
+    updatedAt: stampInUtc(updatedAt),
     deleted,
     data: deleted ? {} : (data as RecordVersion['data']),
   };

@@ -20,6 +20,9 @@ export async function assertIncoming(reader: Reader, id: string): Promise<void> 
   if ((await readSetting(reader, incomingId)) !== id) throw new Error('This backup is no longer open.');
 }
 
+/** Without its Z, a UTC stamp sorts as text however many digits it has past the millisecond. */
+const isLater = (a: string, b: string) => `rtrim(${a}.updatedAt, 'Z') > rtrim(${b}.updatedAt, 'Z')`;
+
 /** Sets versions aside without touching the collection. Of two with one id, the later stays. */
 export function addIncoming(tx: Transaction, versions: readonly RecordVersion[]): Promise<void> {
   const rows = versions.map(({ type, id, updatedAt, deleted, data }) => [
@@ -33,7 +36,7 @@ export function addIncoming(tx: Transaction, versions: readonly RecordVersion[])
     `INSERT INTO incomingRecords (${VERSION_COLUMNS})
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET type = excluded.type, updatedAt = excluded.updatedAt,
-       deleted = excluded.deleted, data = excluded.data WHERE excluded.updatedAt > updatedAt`,
+       deleted = excluded.deleted, data = excluded.data WHERE ${isLater('excluded', 'incomingRecords')}`,
     [JSON.stringify(rows)],
   );
 }
@@ -87,7 +90,7 @@ export async function parentsDeletedSince(reader: Reader): Promise<Set<string>> 
   const rows = await reader.all<{ id: string }>(
     `SELECT id FROM incomingRecords AS theirs JOIN records AS ours USING (id)
      WHERE theirs.type IN ('watch', 'session') AND theirs.deleted = 0 AND ours.deleted = 1
-       AND julianday(ours.updatedAt) > julianday(theirs.updatedAt)`,
+       AND ${isLater('ours', 'theirs')}`,
   );
   return new Set(rows.map(({ id }) => id));
 }
