@@ -292,6 +292,22 @@ test.each(['its author', 'another'])(
   },
 );
 
+test('a lost edit that a backup brought back is reported if it is lost again', async () => {
+  const { a, b, id } = await world.pair();
+  a.skewMs = 60_000;
+  await a.rename(id, 'Mine');
+  const backup = await backUp(a);
+  await b.rename(id, 'Theirs');
+  await agree(b, a);
+  await restoreFrom(a, backup, 'merge');
+  await a.sync();
+  expect(await a.lostEdits()).toEqual([]);
+  world.now += 60_000;
+  await b.rename(id, 'Theirs again');
+  await agree(b, a);
+  expect(await a.lostEdits()).toMatchObject([{ differences: [{ mine: 'Mine', current: 'Theirs again' }] }]);
+});
+
 test('what another device deleted is forgotten after 30 days', async () => {
   const { a, b, id } = await world.pair({ readings: 1 });
   await a.write((tx) => deleteWatch(tx, id));

@@ -6,7 +6,7 @@ import {
   listOrphans,
   listUnsettled,
 } from '../db/syncConflicts';
-import { getLocalVersions } from '../db/syncRecords';
+import { getLocalVersions, markOwn } from '../db/syncRecords';
 import type { Transaction } from '../db/transaction';
 import {
   EDIT_ID_LENGTH,
@@ -58,6 +58,7 @@ async function deleteOrphans(tx: Transaction): Promise<void> {
   await replaceVersions(tx, replacements, { pending: true });
 }
 
+/** A lost edit that is back, by whatever way, needs no notice until it is lost again. */
 async function forgetReturnedEdits(tx: Transaction): Promise<void> {
   const lost = await listLost(tx);
   if (lost.length === 0) return;
@@ -65,11 +66,18 @@ async function forgetReturnedEdits(tx: Transaction): Promise<void> {
     tx,
     lost.map(({ version }) => version.id),
   );
-  const returned = lost.filter(({ version }) => {
-    const current = stored.get(version.id);
-    return current && sameContent(current, version);
+  const returned = lost.flatMap((edit) => {
+    const current = stored.get(edit.version.id);
+    return current && sameContent(current, edit.version) ? { edit, current } : [];
   });
-  await forgetLost(tx, returned);
+  await forgetLost(
+    tx,
+    returned.map(({ edit }) => edit),
+  );
+  await markOwn(
+    tx,
+    returned.map(({ current }) => current),
+  );
 }
 
 /**

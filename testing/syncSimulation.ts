@@ -145,6 +145,19 @@ const EVENTS = {
         return reply;
       }),
   ],
+  editDuringItsPush: [
+    2,
+    async (device, step, run) => {
+      await edit('editWatch', device, step, run);
+      device.on('POST /sync/push', async (deliver) => {
+        device.intercept = null;
+        await edit('editWatch', device, step, run);
+        return deliver();
+      });
+      await device.sync();
+      device.intercept = null;
+    },
+  ],
   otherSyncsDuringCall: [
     4,
     (device, step, { devices }) =>
