@@ -51,7 +51,7 @@ export async function listPhotos(reader: Reader, watchId: string): Promise<Local
 
 /**
  * Removes the files of long-deleted photos, and those of forms that were never saved.
- * Call it at launch, before anything writes a photo.
+ * A photo that a lost edit or an undo could bring back stays, whatever the clock says. Call it at launch, before anything writes a photo.
  */
 export async function sweepPhotoFiles(store: Store, files: PhotoFiles): Promise<void> {
   const present = await files.list();
@@ -59,7 +59,8 @@ export async function sweepPhotoFiles(store: Store, files: PhotoFiles): Promise<
   const kept = await store.write(async (tx) => {
     await tx.run(
       `DELETE FROM photoFiles WHERE EXISTS (SELECT 1 FROM records WHERE id = photoFiles.id AND deleted = 1 AND updatedAt < ?)
-       AND id NOT IN (SELECT id FROM displaced)`,
+       AND id NOT IN (SELECT id FROM displaced)
+       AND NOT EXISTS (SELECT 1 FROM restores CROSS JOIN safetyCopies ON restoreId = restores.id AND safetyCopies.id = photoFiles.id)`,
       [toInstant(tx.sources.now() - DELETED_PHOTO_DAYS * DAY_MS)],
     );
     const rows = await tx.all<{ localPath: string }>('SELECT localPath FROM photoFiles');

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import AppText from '../components/AppText';
-import JobProgress from '../components/backup/JobProgress';
+import JobProgress from '../components/JobProgress';
 import Button from '../components/Button';
 import ImportLine, { importLines } from '../components/documents/ImportLine';
 import ImportQuestions from '../components/documents/ImportQuestions';

@@ -1,4 +1,4 @@
-import JobProgress from '../components/backup/JobProgress';
+import JobProgress from '../components/JobProgress';
 import Button from '../components/Button';
 import Page from '../components/Page';
 import Section from '../components/Section';

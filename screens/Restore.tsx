@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { isEmpty } from '../backup/changes';
 import type { RestoreMode } from '../backup/rules';
 import ChangeList from '../components/backup/ChangeList';
-import JobProgress from '../components/backup/JobProgress';
+import JobProgress from '../components/JobProgress';
 import RestorePreview from '../components/backup/RestorePreview';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';

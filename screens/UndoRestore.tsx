@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { previewUndo, undoRestore, type UndoOutcome, type UndoPreview } from '../backup/undo';
 import AppText from '../components/AppText';
 import ChangeList from '../components/backup/ChangeList';
-import JobProgress from '../components/backup/JobProgress';
+import JobProgress from '../components/JobProgress';
 import TallyCard from '../components/backup/TallyCard';
 import Button from '../components/Button';
 import Notice from '../components/Notice';

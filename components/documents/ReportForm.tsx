@@ -18,7 +18,7 @@ import {
 } from '../../documents/print/reportData';
 import { inTurns } from '../../documents/progress';
 import { toggled } from '../../utils/toggled';
-import JobProgress from '../backup/JobProgress';
+import JobProgress from '../JobProgress';
 import Button from '../Button';
 import Card from '../Card';
 import Choices from '../Choices';

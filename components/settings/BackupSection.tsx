@@ -8,7 +8,7 @@ import { useLocale } from '../../context/locale';
 import { saveSetting, useSetting } from '../../context/settings';
 import { useJob } from '../../context/useJob';
 import { useRecords } from '../../context/useRecords';
-import JobProgress from '../backup/JobProgress';
+import JobProgress from '../JobProgress';
 import Button from '../Button';
 import { layout } from '../metrics';
 import Notice from '../Notice';
