@@ -6,7 +6,7 @@ const globally = process.env.npm_config_global === 'true';
 
 // npm would finish by linking the command to a clone that it then deletes. It sets this variable while it prepares one.
 if (globally && process.env._PACOTE_NO_PREPARE_) {
-  console.error('npm can’t install globally from a git URL. Use: npm install -g "./$(npm pack GIT_URL)"');
+  console.error('npm can’t install globally from a git URL. Use: npm install -g "./$(npm pack -s GIT_URL)"');
   process.exit(1);
 }
 
