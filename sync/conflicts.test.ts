@@ -308,6 +308,18 @@ test('a lost edit that a backup brought back is reported if it is lost again', a
   expect(await a.lostEdits()).toMatchObject([{ differences: [{ mine: 'Mine', current: 'Theirs again' }] }]);
 });
 
+test('a photo that another device uploaded from a backup is still reported when its watch is deleted', async () => {
+  const { a, b, id } = await world.pair();
+  const c = await world.addDevice();
+  await c.sync();
+  await addPhoto(a, id);
+  await restoreFrom(b, await backUp(a), 'merge');
+  await agree(b, a);
+  await c.write((tx) => deleteWatch(tx, id));
+  await agree(c, a, b);
+  expect(await a.lostEdits()).toMatchObject([{ cause: 'deleted', versions: [{ type: 'photo' }] }]);
+});
+
 test('what another device deleted is forgotten after 30 days', async () => {
   const { a, b, id } = await world.pair({ readings: 1 });
   await a.write((tx) => deleteWatch(tx, id));

@@ -44,9 +44,9 @@ export async function replaceVersions(
     const topic = winner.deleted ? (winner.deletedWith?.id ?? mine.id) : `${mine.id} ${lastEdit(mine)}`;
     return { topic, watchId: watchIdOf(mine) ?? watchIdOf(winner), version: mine };
   });
-  // The same content may come from a restore that nobody answers for, so this device goes on watching over it.
+  // A winner that is as good as the owner's version may be a restore of it, so this device goes on watching over it.
   const adopted = replacements.flatMap(({ mine, winner }) =>
-    mine && isOverridden(mine, winner) && sameContent(mine, winner) ? winner : [],
+    mine && !mine.deletedWith && isOverridden(mine, winner) && !holdsOwnersWork(mine, winner) ? winner : [],
   );
   await putTracked(
     tx,
