@@ -23,7 +23,6 @@ interface Parsed {
     numChannels: number;
     sampleRate: number;
     bitsPerSample: number;
-    blockAlign: number;
   };
   data: { chunkSize: number; samples: Uint8Array };
   getSamples(
@@ -55,9 +54,16 @@ function normalise(samples: Float32Array, format: number, bits: number): Float32
   return samples;
 }
 
-export function decodeWav(bytes: Uint8Array): Recording | Refusal {
-  const text = Buffer.from(bytes.subarray(0, 12)).toString('latin1');
+/** Renames the tag lists in place, since wavefile fails on a file that has two and nothing here needs them. */
+function hideTags(bytes: Buffer): void {
+  for (let at = 12; at + 8 <= bytes.length; at += 8 + 2 * Math.ceil(bytes.readUInt32LE(at + 4) / 2))
+    if (bytes.toString('latin1', at, at + 4) === 'LIST') bytes.write('JUNK', at);
+}
+
+export function decodeWav(bytes: Buffer): Recording | Refusal {
+  const text = bytes.toString('latin1', 0, 12);
   if (!/^(RIFF|RIFX|RF64)[^]{4}WAVE$/.test(text)) return refuse('not a WAV file');
+  hideTags(bytes);
   let wav: Parsed;
   try {
     wav = new WaveFile(bytes) as unknown as Parsed;

@@ -68,13 +68,15 @@ export function withheld(reason: WithheldReason): Anatomy {
 function findImpacts(average: BeatAverage, width: number, quietError: number): Impact[] {
   const { mean } = average;
   const rises = new Float32Array(mean.length);
-  for (let i = width; i + width <= mean.length; i++)
-    rises[i] = meanOf(mean, i, i + width) - meanOf(mean, i - width, i);
+  rises[width] = meanOf(mean, width, 2 * width) - meanOf(mean, 0, width);
+  for (let i = width; i + width < mean.length; i++)
+    rises[i + 1] = rises[i]! + (mean[i + width]! - 2 * mean[i]! + mean[i - width]!) / width;
   const spread = Math.sqrt(3 / width);
   const impacts: Impact[] = [];
   for (let frame = width; frame + 2 * width <= mean.length; frame++) {
     const rise = rises[frame]!;
-    if (rise < DOUBT_SCORE * spread * quietError) continue;
+    if (rise < DOUBT_SCORE * spread * quietError || rise < rises[frame - 1]! || rise < rises[frame + 1]!)
+      continue;
     if (rises.subarray(Math.max(0, frame - 2 * width), frame + width + 1).some((other) => other > rise))
       continue;
     const score = rise / (spread * Math.max(quietError, average.error(frame - width, frame + width)));

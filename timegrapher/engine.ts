@@ -1,3 +1,4 @@
+import type { Anatomy } from './anatomy';
 import { Channels } from './channels';
 import { BLOCK_FRAMES, FilterBank } from './filterBank';
 import { Follower } from './follower';
@@ -15,6 +16,7 @@ import {
   MIN_SAMPLE_RATE,
   SETTLED_SEC,
 } from './rates';
+import { beatShapes } from './shapes';
 import type { BeatShapes, Reading, Stage, Timegrapher, TimegrapherOptions, TracePoint } from './types';
 
 /** The most that learning may take for each second of audio, in the units of `Work`: 6 ms of a 100 ms buffer. */
@@ -46,7 +48,7 @@ class Engine implements Timegrapher {
   private filled = 0;
   private blocks = 0;
   private latest: Reading;
-  private drawn: { anatomy: unknown; shapes: BeatShapes } | null = null;
+  private drawn: { anatomy: Anatomy; shapes: BeatShapes } | null = null;
 
   constructor(options: TimegrapherOptions) {
     this.bank = new FilterBank(options.sampleRate);
@@ -86,7 +88,10 @@ class Engine implements Timegrapher {
     const { run } = this.follower;
     if (!run || !this.latest.measurement) return null;
     if (this.drawn?.anatomy !== run.anatomy)
-      this.drawn = { anatomy: run.anatomy, shapes: run.shapes(this.history.frameRate) };
+      this.drawn = {
+        anatomy: run.anatomy,
+        shapes: beatShapes(run.track.averages, run.anatomy.landmarks, this.history.frameRate),
+      };
     return this.drawn.shapes;
   }
 

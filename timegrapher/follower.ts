@@ -1,3 +1,4 @@
+import { withheld } from './anatomy';
 import type { History } from './history';
 import { Learner } from './learn';
 import { MIN_BPH } from './rates';
@@ -11,6 +12,7 @@ import { complete, type Work } from './work';
 /** Searching may go on for ever, so it gets a quarter of the time that learning, which ends, may take. */
 const SEARCH_SURCHARGE = 4;
 const IDLE_COST = 1000;
+const REVIEW_COST = 300;
 /** A watch is learned again each time it has been heard for this much longer, while the history holds it all. */
 const RELEARN_GROWTH = 1.9;
 const LAST_RELEARN_GROWTH = 1.1;
@@ -92,7 +94,9 @@ export class Follower {
     const same = reviewed?.track === track;
     if (same && reviewed.lastSec === track.lastSec && anatomyIntervalSec > 0) return;
     const anatomyDue = !same || track.lastSec - reviewed.anatomySec >= anatomyIntervalSec;
-    if (anatomyDue && !this.quartz) run.anatomy = this.learner.anatomy(track);
+    if (anatomyDue) run.anatomy = this.quartz ? withheld('quartz') : this.learner.anatomy(track);
+    // Charged to the budget, so that no buffer takes this and a full share of learning too.
+    this.credit -= REVIEW_COST + (anatomyDue ? track.plan.window.length : 0);
     this.reviewed = {
       track,
       lastSec: track.lastSec,

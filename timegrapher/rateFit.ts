@@ -48,8 +48,10 @@ function wanderVariance(timings: readonly Timing[], slope: number): number {
   return Math.max(0, spread - byChance) / (sum((line) => line.timeSquares) + 1e-9) / (count - 1);
 }
 
-/** How far the sound that was timed may slide against the balance, which a short run's scatter does not reveal. */
+/** The errors that a run's own scatter does not reveal. The sound that is timed slides against the balance: */
 export interface Slack {
+  /** The least scatter of one timing, which a few timings can understate by chance. */
+  scatterSec: number;
   /** Once over the run, as the amplitude changes. */
   driftSec: number;
   /** To and fro with each turn of the escape wheel, which takes `turnSec`. */
@@ -60,14 +62,15 @@ export interface Slack {
 /** The mean rate over the timings, or null while they are too few. */
 export function fitRate(
   timings: readonly Timing[],
-  { driftSec, flutterSec, turnSec }: Slack,
+  { scatterSec, driftSec, flutterSec, turnSec }: Slack,
 ): RateFit | null {
   const line = Line.through(timings);
   const degrees = line.degreesOfFreedom;
   if (degrees < 2) return null;
   const weight = timings.reduce((sum, timing) => sum + timing.weight, 0);
   const effectiveSpanSec = Math.sqrt((12 * line.timeSquares) / weight);
-  const noise = studentT(degrees) * Math.sqrt(line.residualSquares / degrees / line.timeSquares);
+  const scatter = Math.max(studentT(degrees) * Math.sqrt(line.residualSquares / degrees), 2 * scatterSec);
+  const noise = scatter / Math.sqrt(line.timeSquares);
   const wander = 2 * Math.sqrt(wanderVariance(timings, line.slope));
   const turning = (2 * Math.PI) / turnSec;
   const flutter = (flutterSec * turning) / (1 + (turning * effectiveSpanSec) ** 2 / 20);

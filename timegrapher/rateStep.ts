@@ -9,7 +9,7 @@ const MIN_STEP = 6 / SECONDS_PER_DAY;
 const PLAIN_STEP = 16 / SECONDS_PER_DAY;
 /** Sudden means that a kink fits the timings around it better than a bend, by this many variances of one timing. */
 const KINK_VARIANCES = 12;
-const KINK_REACH_SEC = 15;
+const KINK_REACH_SEC = 7;
 /** A passing flutter of the escape wheel does not carry the watch this far off its line. */
 const MIN_DEPARTURE_SEC = 0.0007;
 const DEPARTURE_FLUTTERS = 9;

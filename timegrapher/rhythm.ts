@@ -38,7 +38,7 @@ export function tockBin(fold: ArrayLike<number>, tick: number, periodSec: number
   return highestBin(fold, opposite - reach, opposite + reach);
 }
 
-/** The median of a measure over sections of the fold. Buzz shows in every section, and a watch in few. */
+/** The lower quartile of a measure over sections of the fold. Buzz shows in every section, and a watch in few. */
 export function typicalOfSections(
   bins: number,
   periodSec: number,
@@ -47,7 +47,7 @@ export function typicalOfSections(
   const sections = Math.max(5, Math.floor(periodSec / MAINS_PERIOD_SEC));
   const width = Math.floor(bins / sections);
   const values = Array.from({ length: sections }, (_, i) => measure(i * width, (i + 1) * width));
-  return values.sort((a, b) => a - b)[(sections - 1) >> 1]!;
+  return values.sort((a, b) => a - b)[sections >> 2]!;
 }
 
 /** 0, -1, 1, -2, 2 and so on: ties go to the period nearest the nominal one. */

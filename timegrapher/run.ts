@@ -2,14 +2,18 @@ import { type Anatomy, withheld } from './anatomy';
 import { Line, type Timing } from './line';
 import { condense, fitRate, type Slack } from './rateFit';
 import { isUnreliable, MIN_BPH } from './rates';
-import { TRACE_SEC, type Track } from './track';
-import type { BeatShape, BeatShapes, Figure, Measurement, TracePoint } from './types';
+import { LEAST_INFORMATION, TRACE_SEC, type Track } from './track';
+import type { Figure, Measurement, TracePoint } from './types';
 
 const MAX_EARLIER_TIMINGS = 160;
 /** As shares of the period. The drop, which rules the whole beat, slides far more than the front of the beat. */
 const DROP_SLACK = { drift: 0.0004, flutter: 0.0005 };
 const FRONT_SLACK = { drift: 0.00006, flutter: 0.00016 };
+/** In a slower movement the impulse comes too late to be part of the front, and adds no more. */
+const LONGEST_FRONT_PERIOD_SEC = 0.5;
 const QUARTZ_SLACK = { drift: 0.00002, flutter: 0 };
+/** A sound of this length is timed no better than this over its signal-to-noise ratio. */
+const IMPACT_SEC = 0.001;
 /** An escape wheel has about this many teeth, and moves on by one each period. */
 const WHEEL_TEETH = 15;
 /** Across lost audio, a change this large means that the watch was adjusted or turned. */
@@ -73,9 +77,12 @@ export class Run {
   get slack(): Slack {
     const { frontCycles, nominalSec } = this.track.plan;
     const { drift, flutter } = this.quartz ? QUARTZ_SLACK : frontCycles === null ? DROP_SLACK : FRONT_SLACK;
+    const scatterSec = IMPACT_SEC / Math.sqrt(Math.max(LEAST_INFORMATION, this.track.information.value));
+    const scaleSec = frontCycles === null ? nominalSec : Math.min(nominalSec, LONGEST_FRONT_PERIOD_SEC);
     return {
-      driftSec: drift * nominalSec,
-      flutterSec: flutter * nominalSec,
+      scatterSec,
+      driftSec: drift * scaleSec,
+      flutterSec: flutter * scaleSec,
       turnSec: WHEEL_TEETH * nominalSec,
     };
   }
@@ -87,7 +94,7 @@ export class Run {
     // At one beat a second, only the sounds of an escapement tell a watch from a quartz clock.
     const maybeQuartz = !this.quartz && this.beatRateBph < 1.05 * MIN_BPH && !this.escapementHeard;
     if (!fit || maybeQuartz) return null;
-    const { beatErrorMs, amplitudeDeg } = this.quartz ? withheld('quartz') : known;
+    const { beatErrorMs, amplitudeDeg } = known;
     return {
       beatRateBph: this.beatRateBph,
       rateSecPerDay: fit.rateSecPerDay,
@@ -116,30 +123,5 @@ export class Run {
         side: side === 0 ? ('tick' as const) : ('tock' as const),
       })),
     ];
-  }
-
-  shapes(frameRate: number): BeatShapes {
-    const { averages, plan } = this.track;
-    const { landmarks } = this.anatomy;
-    const stepMs = 1000 / frameRate;
-    const pressures = averages.map((average) => {
-      const noise = Math.exp(average.quiet().level) - 1;
-      return average.mean.map((loudness) => Math.sqrt(Math.expm1(loudness)) - Math.sqrt(noise));
-    });
-    const peak = Math.max(1e-9, ...pressures.map((pressure) => Math.max(...pressure)));
-    // The window leaves room for the weakest balance, so a healthy beat is cut out of it with a margin.
-    const lift = landmarks ? landmarks[0].drop - landmarks[0].unlock : 0;
-    const shape = (side: 0 | 1): BeatShape => {
-      const marks = landmarks?.[side];
-      const from = marks ? Math.max(0, Math.round(marks.unlock - 0.5 * lift)) : 0;
-      const to = marks ? from + Math.round(2.5 * lift) : plan.window.length;
-      return {
-        envelope: pressures[side]!.subarray(from, to).map((pressure) => Math.max(0, pressure / peak)),
-        stepMs,
-        unlockMs: marks ? (marks.unlock - from) * stepMs : null,
-        dropMs: marks ? (marks.drop - from) * stepMs : null,
-      };
-    };
-    return { tick: shape(0), tock: shape(1) };
   }
 }

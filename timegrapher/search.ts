@@ -30,7 +30,7 @@ const DOUBT_EVIDENCE = 3;
 const PLAIN_EVIDENCE = 60;
 const MULTIPLES = [2, 3, 5, 7];
 const SHORTEST_PERIOD_SEC = 0.045;
-const MIN_CYCLES = 4;
+const MIN_CYCLES = 4.5;
 const MIN_DEEP_CYCLES = 8;
 const DEEP_SCANS_A_ROUND = 4;
 /** At first all the time goes to the quick scans, so that a clear watch is read soon. */
@@ -49,6 +49,7 @@ interface Depth {
 /** The longer the stretch, the fainter the watch that it finds, and the narrower the rates that it can try. */
 const GLANCE: Depth = { cycles: 7, maxSec: 16, secPerDay: 3000, channel: null };
 const RARE_GLANCE: Depth = { ...GLANCE, secPerDay: 700 };
+const LISTEN: Depth = { cycles: 7, maxSec: 16, secPerDay: 250, channel: 0 };
 const LOOK: Depth = { cycles: 18, maxSec: 32, secPerDay: 1000, channel: null };
 const GAZE: Depth = { cycles: 32, maxSec: 32, secPerDay: 250, channel: 0 };
 const STARE: Depth = { cycles: Infinity, maxSec: 32, secPerDay: 60, channel: 0 };
@@ -119,7 +120,7 @@ export class Search {
       ...Array.from({ length: sound.channels.count }, (_, channel) => ({ ...STARE, channel })),
     ];
     this.glances = [
-      ...scans([...stated, ...others(COMMON_BPH)], [GLANCE]),
+      ...scans([...stated, ...others(COMMON_BPH)], [GLANCE, LISTEN]),
       ...scans(others(RARE_BPH), [RARE_GLANCE]),
     ];
     // The stated rate is the likeliest, so it gets every other turn.
@@ -149,7 +150,10 @@ export class Search {
 
   /** Looks only for a watch that was heard a moment ago. */
   again(beatRateBph: number, sinceSec: number): Work<Find | null> {
-    return this.first([{ ...GLANCE, beatRateBph }], sinceSec);
+    return this.first(
+      [GLANCE, LISTEN].map((depth) => ({ ...depth, beatRateBph })),
+      sinceSec,
+    );
   }
 
   /** Looks again for beats between those of a watch that is being followed. Null if the rhythm is no watch's. */

@@ -12,7 +12,7 @@ import { Usual } from './usual';
 const GROUP_INFORMATION = 36;
 const USUAL_GROUP_SEC = 1.2;
 /** The faintest watches need longer to reach even four. */
-const LEAST_INFORMATION = 16;
+export const LEAST_INFORMATION = 16;
 const MAX_GROUP_SEC = 3;
 const MIN_SCORE = 2.4;
 const MIN_GAIN = 0.3;
@@ -121,27 +121,36 @@ export class Track {
     return this.plan.nominalSec / (1 + this.line.slope);
   }
 
-  /** Takes in the next cycle if all its sound is there, and returns the cost of that, or else 0. */
+  /** Takes in the next beat if all its sound is there, and returns the cost of that, or else 0. */
   advance(): number {
-    const { find, bands, templates, window, frontCycles } = this.plan;
+    const { find, bands, templates, window, frontCycles, nominalSec } = this.plan;
     const { reader, cycle } = this;
-    const expectedSec = (cycle * this.plan.nominalSec - this.line.at(0)) / (1 + this.line.slope);
-    if (expectedSec + find.tockDelaySec + reader.tailSec > this.history.nowSec) return 0;
-    for (const side of [0, 1] as const) {
-      const timeSec = expectedSec + side * find.tockDelaySec;
-      const now = reader.measure(timeSec);
-      reader.read(timeSec, now, bands);
-      const match = templates[side].match(reader.loudness, window.reach, frontCycles !== null);
-      this.group.push({ ...match, side, cycle, expectedSec, loudness: reader.loudness.slice(), bands: now });
-    }
+    const side = this.group.length % 2 === 0 ? 0 : 1;
+    const expectedSec = (cycle * nominalSec - this.line.at(0)) / (1 + this.line.slope);
+    const timeSec = expectedSec + side * find.tockDelaySec;
+    if (timeSec + reader.tailSec > this.history.nowSec) return 0;
+    const now = reader.measure(timeSec);
+    reader.read(timeSec, now, bands);
+    const { whole, front, information, misfit } = templates[side].match(
+      reader.loudness,
+      window.reach,
+      frontCycles !== null,
+    );
+    const loudness = reader.loudness.slice();
+    this.group.push({ whole, front, information, misfit, side, cycle, expectedSec, loudness, bands: now });
+    if (side === 1) this.endCycle(expectedSec);
+    return 60 + reader.cost + 0.025 * templates[side].taps * (2 * window.reach + 1);
+  }
+
+  private endCycle(expectedSec: number): void {
     this.cycle++;
     this.listen(this.group.slice(-2));
     const cycles = this.group.length / 2;
     const longerSec = (cycles + 1) * this.plan.nominalSec;
     const needed =
       longerSec > MAX_GROUP_SEC ? 0 : longerSec > USUAL_GROUP_SEC ? LEAST_INFORMATION : GROUP_INFORMATION;
-    if (informationOf(this.group) >= needed && cycles >= (frontCycles ?? 1)) this.closeGroup(expectedSec);
-    return 100 + reader.cost * 2 + 0.025 * (templates[0].taps + templates[1].taps) * (2 * window.reach + 1);
+    if (informationOf(this.group) >= needed && cycles >= (this.plan.frontCycles ?? 1))
+      this.closeGroup(expectedSec);
   }
 
   /** A very faint watch is timed seldom, so between timings its presence is judged where its beats are expected. */
