@@ -275,6 +275,18 @@ describe('undo', () => {
     expect(await collectionOf(device)).toEqual(before);
   });
 
+  it('keeps a removed photo’s file through a launch with the clock a year fast', async () => {
+    const { device, file } = await drifted();
+    await addWatch(device, 'Newer', { pictures: [[7]] });
+    const before = await collectionOf(device);
+    await restoreFrom(device, file, 'replace');
+    device.clock.now += 365 * DAY_MS;
+    await sweepPhotoFiles(device.store, device.files);
+    device.clock.now -= 365 * DAY_MS;
+    await undoRestore(device);
+    expect(await collectionOf(device)).toEqual(before);
+  });
+
   it('leaves later edits, and the watch and session that a later reading needs', async () => {
     const { device, file, renamed, deleted } = await drifted();
     await restoreFrom(device, file, 'replace');

@@ -51,3 +51,10 @@ export async function addWatch(page, name, fields = {}) {
   await tap(page, 'Save');
   await expect(heading(page, name)).toBeVisible();
 }
+
+/** Taps the button that opens a file picker, and picks `files`. */
+export async function pickFiles(page, name, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, name);
+  await (await chooser).setFiles(files);
+}

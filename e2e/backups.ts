@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { openTab, tap } from './app';
+import { openTab, pickFiles, tap } from './app';
 
 /** Makes a backup from Settings, and returns the downloaded file's bytes. */
 export async function downloadBackup(page) {
@@ -11,11 +11,11 @@ export async function downloadBackup(page) {
 
 /** Taps the button that opens the file picker, and picks a file with this content. */
 export async function pickBackup(page, content, button = 'Restore') {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, button);
-  await (
-    await chooser
-  ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  await pickFiles(page, button, {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
 }
 
 /** The live records and the pictures of a backup, in a fixed order. */

@@ -1,5 +1,5 @@
 import { expectAccessible } from './access';
-import { button, choose, expect, field, openTab, tap, test } from './app';
+import { button, choose, expect, field, openTab, pickFiles, tap, test } from './app';
 import { LOOKS } from './looks';
 import { makePhoto } from './photos';
 import { setReferenceTime } from './readings';
@@ -20,9 +20,7 @@ for (const { name, options, t } of LOOKS) {
 
       await tap(page, t('collection.add'));
       await tap(page, t('common.save'));
-      const chooser = page.waitForEvent('filechooser');
-      await tap(page, t('photos.library'));
-      await (await chooser).setFiles(await makePhoto(page));
+      await pickFiles(page, t('photos.library'), await makePhoto(page));
       await expect(page.getByRole('img')).toBeVisible();
       await check(t('common.save'));
       await field(page, t('fields.name')).fill('Seamaster Professional Chronometer 300M');

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { expect, tap } from './app';
+import { expect, pickFiles, tap } from './app';
 
 /** Headless Chromium has no print dialog, so this notes which document the app asks it to print. Call it before opening the app. */
 export const watchPrinter = (page) =>
@@ -39,11 +39,7 @@ export async function download(page, name) {
 
 /** On the import screen, picks a file with this content. */
 export async function pickCsv(page, content, name = 'Choose a file') {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, name);
-  await (
-    await chooser
-  ).setFiles({ name: 'my watches.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await pickFiles(page, name, { name: 'my watches.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 /** Sets the languages that the device reports, from the next load on. */

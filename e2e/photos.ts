@@ -1,4 +1,4 @@
-import { button, expect, tap } from './app';
+import { button, expect, pickFiles } from './app';
 
 /** A JPEG of a dial, drawn in the page, whose EXIF block holds `secret`. */
 export async function makePhoto(page, { width = 600, height = 400, secret = 'GPS 52.5200N 13.4050E' } = {}) {
@@ -27,9 +27,7 @@ export async function makePhoto(page, { width = 600, height = 400, secret = 'GPS
 
 /** In the watch form, picks files from the library. */
 export async function pickPhotos(page, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Library');
-  await (await chooser).setFiles(files);
+  await pickFiles(page, 'Library', files);
 }
 
 /** In the watch form, adds the watch's first photo. */
