@@ -184,6 +184,19 @@ test('a device does not pull back what it has just pushed', async () => {
   expect(pulled).toEqual([]);
 });
 
+test('a version that the server holds with another history does not stay pending', async () => {
+  const { a, id } = await world.pair();
+  await a.write((tx) => deleteWatch(tx, id));
+  a.on('POST /sync/push', async (_, { body }) => {
+    const [sent] = JSON.parse(body).records;
+    const data = { $sync: { ...sent.data.$sync, deletedWith: { id: 'other', edit: '0123abcd' } } };
+    const reply = { stored: [], superseded: [{ ...sent, data }], rejected: [], stamp: 0 };
+    return { status: 200, data: JSON.stringify(reply) };
+  });
+  await syncAll(a);
+  expect(await a.status()).toMatchObject({ state: 'ok', lostEdits: 0 });
+});
+
 test('batches shrink to fit a proxy’s limit', async () => {
   const { a, b } = await world.pair();
   await addWatch(a, 'Pilot', { readings: 20 });

@@ -76,8 +76,8 @@ export async function mergeRecords(tx: Transaction, records: readonly WireRecord
 
     if (!mine) replacements.push({ winner: theirs });
     else if (compareVersions(theirs, mine) === 0) {
-      // A version restored from a backup lacks the history that the server's copy has.
-      if (theirs.edits !== mine.edits) replacements.push({ mine, winner: theirs });
+      // A restore, or the same repair made on two devices, gives one version two histories. The server's holds.
+      if (compareVersions(record, toWire(mine)) !== 0) replacements.push({ mine, winner: theirs });
       else if (mine.pending === Pending.inDoubt) found.push(mine);
     } else if (compareVersions(record, toWire(mine)) > 0) replacements.push({ mine, winner: theirs });
     else if (mine.pending === Pending.no) newerHere.push(mine);
