@@ -5,7 +5,7 @@ import { addWatches } from '../documents/import/addWatches';
 import type { Conventions } from '../documents/import/conventions';
 import { previewImport, type ImportPreview } from '../documents/import/preview';
 import { readTable, type Refusal, type Table } from '../documents/import/table';
-import { inTurns, type OnProgress } from '../documents/progress';
+import type { OnProgress } from '../documents/progress';
 import { appStore } from './appStore';
 import { useJob } from './useJob';
 
@@ -24,7 +24,7 @@ export function useCsvImport(onAdded: (count: number) => void) {
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [file, setFile] = useState<ChosenFile | null>(null);
   const work = (job: (onProgress: OnProgress) => Promise<void>) =>
-    run((step) => job(inTurns(step('csvImport.working'))));
+    run((step) => job(step('csvImport.working')));
 
   async function show(chosen: Omit<ChosenFile, 'preview'>, onProgress: OnProgress) {
     const { table, answers, asked } = chosen;

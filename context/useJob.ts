@@ -11,6 +11,8 @@ export interface JobStatus {
 export type StartStep = (label: TranslationKey) => OnProgress;
 
 const SMALLEST_STEP = 0.01;
+/** The longest that a job keeps the screen waiting, as far as its reports allow. */
+const TURN_MS = 50;
 
 class Cancelled extends Error {}
 
@@ -35,12 +37,14 @@ export function useJob() {
         stopIfCancelled();
         setStatus({ label, fraction: 0 });
         let shown = 0;
+        let turnStart = performance.now();
         return async (fraction) => {
           stopIfCancelled();
-          if (fraction - shown < SMALLEST_STEP) return;
+          if (fraction - shown < SMALLEST_STEP && performance.now() - turnStart < TURN_MS) return;
           setStatus({ label, fraction: (shown = fraction) });
           // A phone's file calls don't wait, so without this the screen could neither draw nor take a tap.
           await new Promise((resume) => setTimeout(resume));
+          turnStart = performance.now();
           stopIfCancelled();
         };
       };

@@ -16,17 +16,3 @@ export async function inSlices<T>(
     await onProgress((index + 1) / slices.length);
   }
 }
-
-/** The longest that a job keeps the screen waiting, as far as its slices allow. */
-const TURN_MS = 50;
-
-/** Passes progress on to `report`, and lets the screen draw whenever the job has had its turn. */
-export function inTurns(report: (fraction: number) => void): OnProgress {
-  let turnStart = performance.now();
-  return async (fraction) => {
-    report(fraction);
-    if (performance.now() - turnStart < TURN_MS) return;
-    await new Promise((resume) => setTimeout(resume));
-    turnStart = performance.now();
-  };
-}

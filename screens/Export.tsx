@@ -11,7 +11,7 @@ import { shareFile } from '../device/shareFile';
 import { writeCsv } from '../documents/export/csv';
 import { writeWorkbook } from '../documents/export/lazyWorkbook';
 import { EXPORT_KINDS, type ExportKind } from '../documents/export/tables';
-import { inTurns, type OnProgress } from '../documents/progress';
+import type { OnProgress } from '../documents/progress';
 import { toLocalDay } from '../records/time';
 
 const shareCsv = (kind: ExportKind, onProgress: OnProgress) =>
@@ -34,7 +34,7 @@ export default function Export() {
   const { status, run, cancel } = useJob();
   const busy = status !== null;
   const start = (job: (onProgress: OnProgress) => Promise<void>) =>
-    gate('export', () => run((step) => job(inTurns(step('export.writing')))));
+    gate('export', () => run((step) => job(step('export.writing'))));
 
   return (
     <Page title={t('export.title')} footer={status && <JobProgress status={status} onCancel={cancel} />}>

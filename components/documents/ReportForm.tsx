@@ -16,7 +16,6 @@ import {
   REPORT_SECTIONS,
   type PrivateField,
 } from '../../documents/print/reportData';
-import { inTurns } from '../../documents/progress';
 import { toggled } from '../../utils/toggled';
 import JobProgress from '../JobProgress';
 import Button from '../Button';
@@ -47,7 +46,7 @@ export default function ReportForm() {
   const backwards = range.from !== null && range.to !== null && range.from > range.to;
 
   async function preview(step: StartStep) {
-    const onProgress = inTurns(step('reports.building'));
+    const onProgress = step('reports.building');
     const store = appStore();
     const watchIds = (await store.read(listWatchLabels))
       .map(({ id }) => id)
