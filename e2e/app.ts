@@ -36,6 +36,13 @@ export const heading = (page, name) => page.getByRole('heading', { name, exact: 
 export const text = (page, words) => page.getByRole('main').getByText(words).filter({ visible: true });
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
+/** Opens Settings at its first screen, wherever the tab was left. A tap on the current tab goes back there, a frame later. */
+export async function openSettings(page, name = 'Settings') {
+  await openTab(page, name);
+  await openTab(page, name);
+  await expect(heading(page, name)).toBeVisible();
+}
+
 /** Opens a fresh install and goes through onboarding. */
 export async function openApp(page, { ads = 'Decline' } = {}) {
   await page.goto('/');

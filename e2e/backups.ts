@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { openTab, pickFiles, tap } from './app';
+import { openSettings, pickFiles, tap } from './app';
 
 /** Makes a backup from Settings, and returns the downloaded file's bytes. */
 export async function downloadBackup(page) {
-  await openTab(page, 'Settings');
+  await openSettings(page);
   const download = page.waitForEvent('download');
   await tap(page, 'Back up');
   return readFile(await (await download).path());

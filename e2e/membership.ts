@@ -1,4 +1,4 @@
-import { button, expect, heading, openTab, tap } from './app';
+import { button, expect, heading, openSettings, openTab, tap } from './app';
 
 export const paywall = (page) => page.getByRole('radiogroup', { name: 'Plans' });
 
@@ -15,8 +15,7 @@ export async function buyOnPaywall(page, plan = 'Monthly') {
 }
 
 export async function openMembership(page) {
-  await openTab(page, 'Settings');
-  await openTab(page, 'Settings');
+  await openSettings(page);
   await tap(page, /^(Free plan|Pro (Monthly|Annual|Lifetime))/);
   await expect(button(page, 'Restore purchases')).toBeVisible();
 }
@@ -34,8 +33,7 @@ export async function buyPro(page, plan = 'Lifetime') {
 
 /** Presses buttons and switches of the sandbox panel in turn, and stays in Settings. */
 export async function atTheStore(page, ...controls) {
-  await openTab(page, 'Settings');
-  await openTab(page, 'Settings');
+  await openSettings(page);
   const row = button(page, /^Sandbox store/);
   await row.click();
   for (const name of controls) {

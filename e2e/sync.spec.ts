@@ -85,8 +85,6 @@ test('two profiles exchange a watch with its photo, an offline edit and a delete
   await expect(button(second, /Submariner/)).toBeVisible();
   await expect(button(second, /Pilot/)).toBeHidden();
 
-  await openSync(second);
-  await tap(second, 'Back');
   const backup = await downloadBackup(second);
   const third = await newProfile();
   await openTab(third, 'Settings');

@@ -1,5 +1,5 @@
 import { createTranslate } from '../utils/translate';
-import { button, expect, field, openTab, tap, text } from './app';
+import { button, expect, field, openSettings, openTab, tap, text } from './app';
 
 const english = createTranslate('en');
 
@@ -11,8 +11,7 @@ export async function codeFor(server, email) {
 }
 
 export async function openSync(page, t = english) {
-  await openTab(page, t('tabs.settings'));
-  if (await button(page, t('account.signOut')).isVisible()) return;
+  await openSettings(page, t('tabs.settings'));
   await tap(page, new RegExp(t('sync.status')));
 }
 
