@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { dependencies } from '../package.json';
+import { dependencies, devDependencies } from '../package.json';
 
 const { ios, android } = JSON.parse(
   execFileSync(
@@ -50,7 +50,7 @@ describe('Android', () => {
   const own = manifest['uses-permission'].map(({ $ }) => $);
 
   test('with its libraries’ manifests merged in, asks only for what the app uses', () => {
-    const fromLibraries = Object.keys(dependencies)
+    const fromLibraries = Object.keys({ ...dependencies, ...devDependencies })
       .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
       .filter((path) => existsSync(path))
       .flatMap((path) => [
