@@ -4,7 +4,8 @@ import type { RecordVersion } from '../records/shapes';
 import type { ByteSource } from '../utils/byteStreams';
 import { FORMAT, readPhoto, readRecord, VERSION } from './format';
 import { clearWaitingPhotos, setPhotoAside } from './incomingPhotos';
-import { progressOver, type Device, type OnProgress } from './job';
+import { progressOver, type OnProgress } from '../utils/progress';
+import type { Device } from './job';
 import { parseBackup, type Ending, type Outline } from './parse';
 
 /** A backup that was read to its end and waits on the device. There is one at a time. */

@@ -3,7 +3,8 @@ import type { Reader } from '../db/sql';
 import { chunks } from '../utils/chunks';
 import { countChange, countIn, emptyTally, isLive, noChanges, type Changes, type Tally } from './changes';
 import type { CheckedBackup } from './check';
-import { PAGE_SIZE, progressOver, type OnProgress } from './job';
+import { progressOver, type OnProgress } from '../utils/progress';
+import { PAGE_SIZE } from './job';
 import { RESTORE_MODES, ruleFor, type RestoreMode } from './rules';
 
 export interface Preview {

@@ -13,7 +13,8 @@ import { chunks } from '../utils/chunks';
 import { countChange, looksTheSame, noChanges, type Changes } from './changes';
 import type { CheckedBackup } from './check';
 import { putPhotoInPlace } from './incomingPhotos';
-import { PAGE_SIZE, progressOver, type Device, type OnProgress } from './job';
+import { progressOver, type OnProgress } from '../utils/progress';
+import { PAGE_SIZE, type Device } from './job';
 import { ruleFor, type RestoreMode } from './rules';
 import { VersionWriter } from './versionWriter';
 

@@ -24,7 +24,8 @@ import {
   type Changes,
   type Tally,
 } from './changes';
-import { PAGE_SIZE, progressOver, type Device, type OnProgress } from './job';
+import { progressOver, type OnProgress } from '../utils/progress';
+import { PAGE_SIZE, type Device } from './job';
 import { VersionWriter } from './versionWriter';
 
 export interface UndoOutcome {

@@ -2,7 +2,8 @@ import { countVersions, countWatches, eachVersionAsJson, listAllPhotos } from '.
 import { toInstant } from '../records/time';
 import type { ByteSink } from '../utils/byteStreams';
 import { FORMAT, VERSION, writePhoto } from './format';
-import { progressOver, type Device, type OnProgress } from './job';
+import { progressOver, type OnProgress } from '../utils/progress';
+import type { Device } from './job';
 
 export interface BackupSummary {
   watches: number;

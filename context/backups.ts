@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { backupFileName, MIME_TYPE } from '../backup/format';
-import type { Device, OnProgress } from '../backup/job';
+import type { OnProgress } from '../utils/progress';
+import type { Device } from '../backup/job';
 import { writeBackup, type BackupSummary } from '../backup/write';
 import { defineSetting } from '../db/settings';
 import type { PickedFile } from '../device/fileTypes';

@@ -5,7 +5,7 @@ import { addWatches } from '../documents/import/addWatches';
 import type { Conventions } from '../documents/import/conventions';
 import { previewImport, type ImportPreview } from '../documents/import/preview';
 import { readTable, type Refusal, type Table } from '../documents/import/table';
-import type { OnProgress } from '../documents/progress';
+import type { OnProgress } from '../utils/progress';
 import { appStore } from './appStore';
 import { useJob } from './useJob';
 

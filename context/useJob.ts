@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { OnProgress } from '../backup/job';
+import type { OnProgress } from '../utils/progress';
 import type { TranslationKey } from '../utils/translate';
 
 export interface JobStatus {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addWatch, button, expect, field, heading, openApp, openTab, tap, test as base, text } from './app';
 import { contentsOf, downloadBackup, pickBackup } from './backups';
 import { addPhoto } from './photos';
-import { askForCode, codeFor, openSync, signIn, syncNow } from './sync';
+import { askForCode, openSync, signIn, syncNow } from './sync';
 
 const test = base.extend({
   /** Opens the app in a browser profile of its own. */
@@ -140,7 +140,7 @@ test('signing out warns of unsent changes, and another account gets nothing unas
   await page.context().setOffline(false);
 
   await askForCode(page, other);
-  await field(page, 'Code').fill(`Your code is ${await codeFor(server, other)}.`);
+  await field(page, 'Code').fill(`Your code is ${await server.codeFor(other)}.`);
   await tap(page, 'Remove them from this device');
   await expect(page.getByRole('dialog')).toContainText('1 change is only on this device');
   await tap(page, 'Remove them from this device');

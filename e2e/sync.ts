@@ -3,13 +3,6 @@ import { button, expect, field, openSettings, openTab, tap, text } from './app';
 
 const english = createTranslate('en');
 
-/** The code in the last sign-in mail to an address, which a server with no mail service prints. */
-export async function codeFor(server, email) {
-  const line = () => server.lines.findLast((printed) => printed.startsWith(`Sign-in code for ${email}:`));
-  await expect.poll(line).toBeDefined();
-  return line().slice(-6);
-}
-
 export async function openSync(page, t = english) {
   await openSettings(page, t('tabs.settings'));
   await tap(page, new RegExp(t('sync.status')));
@@ -28,7 +21,7 @@ export async function signIn(page, server, email, t = english) {
   await openSync(page, t);
   server.lines.length = 0;
   await askForCode(page, email, t);
-  await field(page, t('signIn.code')).fill(await codeFor(server, email));
+  await field(page, t('signIn.code')).fill(await server.codeFor(email));
   await expect(text(page, t('sync.states.ok'))).toBeVisible();
 }
 

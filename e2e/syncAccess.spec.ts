@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expectAccessible } from './access';
 import { button, expect, field, openApp, openTab, tap, test, text } from './app';
 import { LOOKS } from './looks';
-import { askForCode, codeFor, openSync } from './sync';
+import { askForCode, openSync } from './sync';
 
 for (const { name, options, t } of LOOKS) {
   test.describe(name, () => {
@@ -35,7 +35,7 @@ for (const { name, options, t } of LOOKS) {
       await field(page, t('signIn.code')).fill('123');
       await tap(page, t('signIn.title'));
       await check('signIn.sixDigits');
-      await field(page, t('signIn.code')).fill(await codeFor(server, email));
+      await field(page, t('signIn.code')).fill(await server.codeFor(email));
       await expect(text(page, t('sync.states.ok'))).toBeVisible();
 
       const token = await page.evaluate(() => JSON.parse(localStorage.getItem('sync.credentials')).token);

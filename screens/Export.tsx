@@ -11,7 +11,7 @@ import { shareFile } from '../device/shareFile';
 import { writeCsv } from '../documents/export/csv';
 import { writeWorkbook } from '../documents/export/lazyWorkbook';
 import { EXPORT_KINDS, type ExportKind } from '../documents/export/tables';
-import type { OnProgress } from '../documents/progress';
+import type { OnProgress } from '../utils/progress';
 import { toLocalDay } from '../records/time';
 
 const shareCsv = (kind: ExportKind, onProgress: OnProgress) =>

@@ -4,6 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import Button from '../components/Button';
 import Choices from '../components/Choices';
 import FormField from '../components/FormField';
+import MoneyFields from '../components/MoneyFields';
 import Page from '../components/Page';
 import StoredEntry from '../components/wear/StoredEntry';
 import { useProEntry } from '../components/wear/useProEntry';
@@ -54,14 +55,7 @@ function Form({ watchId, stored }: { watchId: string; stored?: ServiceEntry }) {
       />
       <FormField day control={control} name="date" label={t('fields.date')} />
       <FormField control={control} name="provider" label={t('service.provider')} autoCapitalize="words" />
-      <FormField control={control} name="cost" label={t('service.cost')} inputMode="decimal" />
-      <FormField
-        control={control}
-        name="currency"
-        label={t('fields.currency')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <MoneyFields control={control} name="cost" label={t('service.cost')} />
       <FormField multiline control={control} name="notes" label={t('fields.notes')} />
       {stored && (
         <Button

@@ -3,7 +3,9 @@ import { startServerProcess } from './serverProcess';
 
 /** The backend and the app's development server together. Arguments go on to `expo start`. */
 async function start(): Promise<void> {
-  const server = await startServerProcess({}, (line) => console.log(`[backend] ${line}`));
+  const server = await startServerProcess(process.env, {
+    onLine: (line) => console.log(`[backend] ${line}`),
+  }).catch(() => Promise.reject(new Error('The backend did not start.')));
   const port = process.env.APP_PORT ?? '8081';
   console.log(`\nOpen the app at http://localhost:${port}\n`);
   const expo = runExpo(['start', '--port', port, ...process.argv.slice(2)], {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bundleServer, spawnServer } from '../bench/serverProcess';
+import { bundleServer, spawnServer } from '../scripts/scratchServer';
 import { callsTo, jpegBytes, refusal, signedIn, wireRecords } from '../testing/serverCalls';
 import { createStore, describeOnPostgres, DURABLE_STORES, scratchFolder } from '../testing/serverStores';
 import { createTestServer } from '../testing/testServer';

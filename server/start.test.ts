@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { bundleServer, spawnServer } from '../bench/serverProcess';
+import { bundleServer, spawnServer } from '../scripts/scratchServer';
 import { callsTo, jpegBytes, wireRecord } from '../testing/serverCalls';
 import { createStore, DURABLE_STORES, scratchFolder } from '../testing/serverStores';
 

@@ -7,6 +7,7 @@ import { STANDARD_BEAT_RATES } from '../../records/shapes';
 import Card from '../Card';
 import Choices from '../Choices';
 import FormField from '../FormField';
+import MoneyFields from '../MoneyFields';
 
 type WatchForm = ReturnType<typeof watchForm>;
 export type WatchEntry = z.input<WatchForm>;
@@ -88,14 +89,7 @@ export default function WatchFields({
       </Card>
       <Card>
         <FormField control={control} name="purchaseDate" day optional label={t('fields.purchaseDate')} />
-        <FormField control={control} name="price" label={t('fields.price')} inputMode="decimal" />
-        <FormField
-          control={control}
-          name="currency"
-          label={t('fields.currency')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <MoneyFields control={control} name="price" label={t('fields.price')} />
         <FormField control={control} name="notes" label={t('fields.notes')} multiline />
       </Card>
     </>

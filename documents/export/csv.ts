@@ -3,7 +3,7 @@ import type { Store } from '../../db/store';
 import { toInstant } from '../../records/time';
 import type { ByteSink } from '../../utils/byteStreams';
 import { guardFormula } from '../formulaGuard';
-import type { OnProgress } from '../progress';
+import type { OnProgress } from '../../utils/progress';
 import { listAllWatches, pourRows, roundCell } from './rows';
 import { EXPORT_TABLES, type Cell, type CellKind, type ExportKind } from './tables';
 

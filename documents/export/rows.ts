@@ -1,7 +1,7 @@
 import type { Store } from '../../db/store';
 import { searchWatches, type WatchSummary } from '../../db/watches';
 import { chunks } from '../../utils/chunks';
-import { inSlices, type OnProgress } from '../progress';
+import { inSlices, type OnProgress } from '../../utils/progress';
 import type { Cell, ExportTable } from './tables';
 
 const WATCHES_PER_READ = 10;

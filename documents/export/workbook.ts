@@ -3,7 +3,7 @@ import { utils, write, type CellObject } from 'xlsx';
 import type { Store } from '../../db/store';
 import type { ByteSink } from '../../utils/byteStreams';
 import { escapeMarkup } from '../escapeMarkup';
-import type { OnProgress } from '../progress';
+import type { OnProgress } from '../../utils/progress';
 import { toSerialDay } from '../serialDays';
 import { listAllWatches, pourRows, roundCell } from './rows';
 import { EXPORT_KINDS, EXPORT_TABLES, type Cell, type CellKind, type ExportTable } from './tables';

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/transaction';
 import { toInstant } from '../../records/time';
-import { inSlices, type OnProgress } from '../progress';
+import { inSlices, type OnProgress } from '../../utils/progress';
 import type { ImportedWatch } from './watchRow';
 
 const WATCHES_PER_SLICE = 200;

@@ -1,6 +1,6 @@
 import type { WatchLabel } from '../../db/histories';
 import { foldText } from '../../utils/foldText';
-import { inSlices, type OnProgress } from '../progress';
+import { inSlices, type OnProgress } from '../../utils/progress';
 import { hasColumn, type Cells, type Column } from './columns';
 import type { Conventions } from './conventions';
 import { dateOrderShownBy, readDate } from './dates';

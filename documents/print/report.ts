@@ -3,7 +3,7 @@ import type { Store } from '../../db/store';
 import { toLocalDay } from '../../records/time';
 import { chunks } from '../../utils/chunks';
 import type { Locale } from '../../utils/formats';
-import type { OnProgress } from '../progress';
+import type { OnProgress } from '../../utils/progress';
 import { markup, type Content, type Html } from './html';
 import { aside, page, typed, type PrintDocument } from './layout';
 import {
