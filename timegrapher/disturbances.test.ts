@@ -48,6 +48,13 @@ test.each(Object.entries({ ...NOISES, hiss: (samples) => samples, 'a fan at 25 H
   },
 );
 
+test.each([1, 14])('mains buzz in step with a watch adds no beats to it, with seed %d', (seed) => {
+  const watch = { seed, beatRateBph: 18000, rateSecPerDay: -4, snrDb: 20, ringSec: 0.03, seconds: 8 };
+  const { readings } = listenTo(watch, { beatRateBph: 18000 }, clicks(100, 0.02));
+  const heard = new Set(readings.map((reading) => reading.measurement?.beatRateBph));
+  expect(heard).toEqual(new Set([undefined, 18000]));
+});
+
 test('a quartz clock is no watch, even when 3600 bph is stated', () => {
   expect(listenTo({ source: 'quartz' }, { beatRateBph: 3600 }).quality).toBe('none');
 });

@@ -8,6 +8,8 @@ const OUTLIER_LIMIT = 2.5;
 const SMOOTHING_VARIANCE = 1.5;
 /** A slower rhythm must explain the values better by this log-likelihood ratio. */
 const SLOWER_MARGIN = 3;
+/** Hiss alone keeps most of a fold under this many standard deviations. */
+const CHANCE_TOP = 2;
 const MAX_BINS = 640;
 const ADD_COST = 0.04;
 
@@ -58,6 +60,15 @@ function combine(chunks: Chunk[], stretch: number, into: Float32Array): void {
     before = here;
     here = after;
   }
+}
+
+function energyOver(fold: Float32Array, floor: number): number {
+  let energy = 0;
+  for (let i = 0, n = fold.length; i < n; i++) {
+    const above = fold[i]! - floor;
+    if (above > 0) energy += above * above;
+  }
+  return energy;
 }
 
 function binCentre(fold: Float32Array, bin: number): number {
@@ -113,13 +124,15 @@ interface FoldOptions {
   driftBins?: number;
   /** A rhythm whose evidence is plainly under this is not worked out. */
   minEvidence?: number;
+  /** Judges a period by all of the beat. Its top alone is as high at many periods when the beat is long. */
+  wholeBeat?: boolean;
 }
 
 /** The period near `centreSec` at which the envelope adds up best to a tick and a tock. */
 export function* foldEnvelope(
   { points, fromSec, stepSec }: Envelope,
   centreSec: number,
-  { range = 0, driftBins = 1, minEvidence = 0 }: FoldOptions = {},
+  { range = 0, driftBins = 1, minEvidence = 0, wholeBeat = false }: FoldOptions = {},
 ): Work<Rhythm | null> {
   const centrePoints = centreSec / stepSec;
   const bins = Math.min(MAX_BINS, Math.round(centrePoints));
@@ -134,16 +147,16 @@ export function* foldEnvelope(
 
   const fold = new Float32Array(bins);
   const step = driftBins / (bins * cycles);
-  let stretch = 0;
-  let most = -Infinity;
+  const hiss = Math.sqrt((SMOOTHING_VARIANCE * chunks.reduce((sum, chunk) => sum + chunk.squares, 0)) / bins);
+  let [best, most, stretch] = [-Infinity, 0, 0];
   for (let i = 0; i <= 2 * Math.ceil(range / step); i++) {
     combine(chunks, step * outward(i), fold);
     const tick = highestBin(fold, 0, bins - 1);
     const height = fold[tick]! ** 2 + Math.max(0, fold[tockBin(fold, tick, centreSec)]!) ** 2;
-    if (height > most) [most, stretch] = [height, step * outward(i)];
-    yield 5 + ADD_COST * bins * (2 + count / 2);
+    const score = wholeBeat ? energyOver(fold, CHANCE_TOP * hiss) : height;
+    if (score > best) [best, most, stretch] = [score, height, step * outward(i)];
+    yield 5 + ADD_COST * bins * ((wholeBeat ? 3 : 2) + count / 2);
   }
-  const hiss = Math.sqrt((SMOOTHING_VARIANCE * chunks.reduce((sum, chunk) => sum + chunk.squares, 0)) / bins);
   if (!(most / hiss ** 2 / 2 > 0.8 * minEvidence)) return null;
 
   combine(chunks, stretch, fold);

@@ -115,7 +115,9 @@ export class Follower {
       this.task = null;
       return;
     }
-    this.measurement = run.measurement(timings);
+    // The first pass only follows the search's guess. The second, a moment later, tests it.
+    const untested = !run.hasEarlierPieces && this.learnedSec === 0 && this.wantsRelearning(1);
+    this.measurement = untested ? null : run.measurement(timings);
     this.stableSec = this.measurement ? timings.reduce((sum, timing) => sum + timing.spanSec, 0) : 0;
   }
 
@@ -175,8 +177,8 @@ export class Follower {
     const heardSec = track.lastSec - track.firstSec;
     const find = yield* this.search.reconsider(track.plan.find, track.periodSec, track.firstSec);
     if (find !== track.plan.find) {
-      const faster = find && (yield* this.learner.acquire(find, this.floorSec));
-      if (faster) return this.adopt(faster, this.floorSec);
+      const other = find && (yield* this.learner.acquire(find, this.floorSec));
+      if (other) return this.adopt(other, this.floorSec);
     }
     const refined = find && (yield* this.learner.refine(track, this.floorSec));
     // The first pass is too rough to show the unlock well, so the second follows it at once.

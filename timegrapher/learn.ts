@@ -1,6 +1,7 @@
 import { type Anatomy, readAnatomy } from './anatomy';
 import { BeatAverage } from './average';
 import { BandSurvey, BeatReader, beatWindow } from './beatSound';
+import { isBuzz } from './buzz';
 import type { History } from './history';
 import { nominalPeriodSec } from './rates';
 import type { Find } from './search';
@@ -69,7 +70,7 @@ export class Learner {
       piece: 0,
     }));
     yield 2 * window.length;
-    if (!bothSidesSound(templates)) return null;
+    if (!bothSidesSound(templates) || this.hearsBuzz(averages)) return null;
     const unknown = {
       loose: find.channel === null || options.mode === 'quartz',
       frontCycles: null,
@@ -90,7 +91,7 @@ export class Learner {
     const template = (side: 0 | 1) => new Template(track.averages[side], landmarks?.[side]);
     const templates: Pair<Template> = [template(0), template(1)];
     yield 2 * track.plan.window.length;
-    if (!bothSidesSound(templates)) return null;
+    if (!bothSidesSound(templates) || this.hearsBuzz(track.averages)) return null;
     const misfit = track.misfit.value;
     const frontCycles = Math.ceil(
       FRONT_INFORMATION / (templates[0].frontInformation(misfit) + templates[1].frontInformation(misfit)),
@@ -119,6 +120,10 @@ export class Learner {
       liftAngleDeg,
       frameRate,
     });
+  }
+
+  private hearsBuzz(averages: Pair<BeatAverage>): boolean {
+    return averages.some((average) => isBuzz(average, this.history.frameRate));
   }
 
   private *follow(plan: Plan, fromSec: number): Work<Track | null> {

@@ -4,6 +4,9 @@ const MAX_BEAT_ERROR_SEC = 0.012;
 const MAINS_PERIOD_SEC = 0.021;
 /** A slower rhythm, such as a quartz clock's, meets a watch's beat in every so many cycles. */
 export const SLOWER_RHYTHMS = [2, 3, 4, 5, 7, 11];
+const MIN_SIDE_EVIDENCE = 4.5;
+/** A tock this well attested counts however loud the tick is. */
+export const AMPLE_SIDE_EVIDENCE = 11;
 
 /** Two sounds that repeat with one period. */
 export interface Rhythm {
@@ -14,6 +17,14 @@ export interface Rhythm {
   /** The log-likelihood ratio of each sound against chance. */
   tickEvidence: number;
   tockEvidence: number;
+}
+
+export const weakerSide = (rhythm: Rhythm) => Math.min(rhythm.tickEvidence, rhythm.tockEvidence);
+
+export const total = (rhythm: Rhythm) => rhythm.tickEvidence + rhythm.tockEvidence;
+
+export function hasBothSides(rhythm: Rhythm): boolean {
+  return weakerSide(rhythm) >= Math.max(MIN_SIDE_EVIDENCE, Math.min(AMPLE_SIDE_EVIDENCE, total(rhythm) / 7));
 }
 
 /** A fold has one bin for each phase of the period. These are the bins `from` to `to`, around the end if need be. */

@@ -16,6 +16,8 @@ const QUARTZ_SLACK = { drift: 0.00002, flutter: 0 };
 const IMPACT_SEC = 0.001;
 /** An escape wheel has about this many teeth, and moves on by one each period. */
 const WHEEL_TEETH = 15;
+/** Timed on its drop, a slow movement's unlock is smeared by more than this, which shifts the beat error. */
+const MAX_UNLOCK_SMEAR_SEC = 0.00035;
 /** Across lost audio, a change this large means that the watch was adjusted or turned. */
 const BEAT_ERROR_STEP_MS = 0.3;
 const AMPLITUDE_STEP_DEG = 20;
@@ -81,7 +83,7 @@ export class Run {
     const scaleSec = frontCycles === null ? nominalSec : Math.min(nominalSec, LONGEST_FRONT_PERIOD_SEC);
     return {
       scatterSec,
-      driftSec: drift * scaleSec,
+      driftSec: Math.max(drift * scaleSec, frontCycles === null && !this.quartz ? this.track.blurSec : 0),
       flutterSec: flutter * scaleSec,
       turnSec: WHEEL_TEETH * nominalSec,
     };
@@ -94,7 +96,9 @@ export class Run {
     // At one beat a second, only the sounds of an escapement tell a watch from a quartz clock.
     const maybeQuartz = !this.quartz && this.beatRateBph < 1.05 * MIN_BPH && !this.escapementHeard;
     if (!fit || maybeQuartz) return null;
-    const { beatErrorMs, amplitudeDeg } = known;
+    const smeared = known === this.anatomy && known.landmarks && this.slack.flutterSec > MAX_UNLOCK_SMEAR_SEC;
+    const { beatErrorMs } = smeared ? withheld('collecting') : known;
+    const { amplitudeDeg } = known;
     return {
       beatRateBph: this.beatRateBph,
       rateSecPerDay: fit.rateSecPerDay,

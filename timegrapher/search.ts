@@ -2,10 +2,11 @@ import type { Channels, Envelope } from './channels';
 import { foldEnvelope } from './envelopeFold';
 import type { History } from './history';
 import type { Levels } from './levels';
+import { lookBetween } from './lookBetween';
 import { foldPeaks } from './peakFold';
 import type { Peaks } from './peaks';
 import { nominalPeriodSec, SECONDS_PER_DAY } from './rates';
-import type { Rhythm } from './rhythm';
+import { hasBothSides, type Rhythm, total, weakerSide } from './rhythm';
 import type { Work } from './work';
 
 const COMMON_BPH = [28800, 21600, 18000, 25200, 36000, 19800];
@@ -21,15 +22,13 @@ const MIN_HINT_EVIDENCE = 9.5;
 const HINT_DRIFT_SEC = 0.002;
 const COARSE_BINS = 1.5;
 const FINE_BINS = 0.5;
-const MIN_SIDE_EVIDENCE = 4.5;
-/** A tock this well attested counts however loud the tick is. */
-const AMPLE_SIDE_EVIDENCE = 11;
-/** Beats between those found are certain from the ample evidence on, and possible from this. */
-const DOUBT_EVIDENCE = 3;
 /** Beats this clear would not hide others between them. */
 const PLAIN_EVIDENCE = 60;
-const MULTIPLES = [2, 3, 5, 7];
-const SHORTEST_PERIOD_SEC = 0.045;
+/** A sick 21600 bph watch runs near 21000. Against the stated rate, the rare one counts only within about 40 s/day. */
+const STATED_DISTANCE = 0.05;
+const RARE_DISTANCE = 3;
+/** Long beats overlap in a fold even when they drift this far over the stretch. */
+const OVERLAP_DRIFT_SEC = 0.04;
 const MIN_CYCLES = 4.5;
 const MIN_DEEP_CYCLES = 8;
 const DEEP_SCANS_A_ROUND = 4;
@@ -71,31 +70,6 @@ export interface Find extends Rhythm {
   channel: number | null;
   /** The start of the sound in which it was found. */
   fromSec: number;
-}
-
-const weakerSide = (rhythm: Rhythm) => Math.min(rhythm.tickEvidence, rhythm.tockEvidence);
-
-const total = (rhythm: Rhythm) => rhythm.tickEvidence + rhythm.tockEvidence;
-
-function hasBothSides(rhythm: Rhythm): boolean {
-  return weakerSide(rhythm) >= Math.max(MIN_SIDE_EVIDENCE, Math.min(AMPLE_SIDE_EVIDENCE, total(rhythm) / 7));
-}
-
-/** Whether there are beats between those of this period, which is then only every other or third beat. */
-function* lookBetween(
-  envelope: Envelope,
-  periodSec: number,
-): Work<{ faster: Rhythm | null; doubt: boolean }> {
-  let doubt = false;
-  for (const multiple of MULTIPLES.filter((times) => periodSec / times > SHORTEST_PERIOD_SEC)) {
-    const rhythm = yield* foldEnvelope(envelope, periodSec / multiple);
-    if (rhythm && weakerSide(rhythm) >= AMPLE_SIDE_EVIDENCE) {
-      const { faster } = yield* lookBetween(envelope, rhythm.periodSec);
-      return { faster: faster ?? rhythm, doubt: false };
-    }
-    doubt ||= multiple === 2 && rhythm !== null && weakerSide(rhythm) >= DOUBT_EVIDENCE;
-  }
-  return { faster: null, doubt };
 }
 
 /** Looks for a watch: quickly for a loud one at any rate, and in turns for ever fainter ones. */
@@ -156,10 +130,15 @@ export class Search {
     );
   }
 
-  /** Looks again for beats between those of a watch that is being followed. Null if the rhythm is no watch's. */
+  /**
+   * Looks again for beats between those of a watch that is being followed, and names its beat rate again now that
+   * the period is known better. Null if the rhythm is no watch's.
+   */
   *reconsider(find: Find, periodSec: number, fromSec: number): Work<Find | null> {
     const { faster } = yield* lookBetween(this.sound.channels.since(find.channel ?? 0, fromSec), periodSec);
-    return faster ? this.named(faster, find.channel, fromSec) : find;
+    if (faster) return this.named(faster, find.channel, fromSec);
+    const renamed = this.named({ ...find, periodSec }, find.channel, fromSec);
+    return renamed && renamed.beatRateBph !== find.beatRateBph ? renamed : find;
   }
 
   private *first(scans: Scan[], sinceSec: number): Work<Find | null> {
@@ -196,16 +175,12 @@ export class Search {
         });
     if (!hint || total(hint) < least || (channel === null && !hasBothSides(hint))) return null;
 
-    // A hint is judged on the bands where it sounds, at full resolution. That also exposes buzz, which can beat
-    // against the blocks and give its peaks a rhythm that the sound itself lacks.
-    const { envelope, bandCount } = yield* channels.focus(hint, fromSec);
-    const fineRange = channel === null ? 0 : HINT_DRIFT_SEC / (history.nowSec - fromSec);
-    const own = yield* foldEnvelope(envelope, hint.periodSec, {
-      range: fineRange,
-      driftBins: FINE_BINS,
-      minEvidence: MIN_EVIDENCE,
-    });
-    if (!own || total(own) < MIN_EVIDENCE + BAND_EVIDENCE * bandCount || !hasBothSides(own)) return null;
+    const first = yield* this.judge(hint, channel !== null, fromSec);
+    const drifting =
+      first && channel !== null && (yield* this.sharper(channel, fromSec, first.own.periodSec));
+    const judged = drifting ? yield* this.judge(drifting, true, fromSec) : first;
+    if (!judged) return null;
+    const { envelope, own } = judged;
     const found = channel === null ? hint : own;
 
     const { faster, doubt } = yield* lookBetween(envelope, found.periodSec);
@@ -216,14 +191,48 @@ export class Search {
     return doubt || halfOfStated ? null : find;
   }
 
+  /**
+   * A hint is judged on the bands where it sounds, at full resolution. That also exposes buzz, which can beat
+   * against the blocks and give its peaks a rhythm that the sound itself lacks.
+   */
+  private *judge(
+    hint: Rhythm,
+    coarse: boolean,
+    fromSec: number,
+  ): Work<{ envelope: Envelope; own: Rhythm } | null> {
+    const { channels, history } = this.sound;
+    const { envelope, bandCount } = yield* channels.focus(hint, fromSec);
+    const own = yield* foldEnvelope(envelope, hint.periodSec, {
+      range: coarse ? HINT_DRIFT_SEC / (history.nowSec - fromSec) : 0,
+      driftBins: FINE_BINS,
+      minEvidence: MIN_EVIDENCE,
+    });
+    const stands = own && total(own) >= MIN_EVIDENCE + BAND_EVIDENCE * bandCount && hasBothSides(own);
+    return stands ? { envelope, own } : null;
+  }
+
+  /** Another period at which whole beats line up better, if there is one. */
+  private *sharper(channel: number, fromSec: number, periodSec: number): Work<Rhythm | null> {
+    const { channels, history } = this.sound;
+    const spanSec = history.nowSec - fromSec;
+    const rhythm = yield* foldEnvelope(channels.since(channel, fromSec), periodSec, {
+      range: OVERLAP_DRIFT_SEC / spanSec,
+      driftBins: COARSE_BINS,
+      wholeBeat: true,
+    });
+    return rhythm && Math.abs(rhythm.periodSec / periodSec - 1) * spanSec > 1.5 * HINT_DRIFT_SEC
+      ? rhythm
+      : null;
+  }
+
   /** The beat rate that a period belongs to: the nearest, leaning to the stated one and away from rare ones. */
   private named(rhythm: Rhythm, channel: number | null, fromSec: number): Find | null {
     let best: number | null = null;
     let least = Infinity;
     for (const { beatRateBph, secPerDay } of this.glances) {
       const off = Math.abs(nominalPeriodSec(beatRateBph) / rhythm.periodSec - 1) * SECONDS_PER_DAY;
-      const distance =
-        off * (beatRateBph === this.statedBph ? 0.25 : COMMON_BPH.includes(beatRateBph) ? 1 : 3);
+      const known = COMMON_BPH.includes(beatRateBph) ? 1 : RARE_DISTANCE;
+      const distance = off * (beatRateBph === this.statedBph ? STATED_DISTANCE : known);
       if (off < 1.1 * secPerDay && distance < least) [best, least] = [beatRateBph, distance];
     }
     return best === null ? null : { ...rhythm, beatRateBph: best, channel, fromSec };

@@ -1,5 +1,5 @@
 import type { Landmarks } from './anatomy';
-import type { BeatAverage } from './average';
+import { type BeatAverage, meanOf } from './average';
 
 /** Neighbouring frames share their noise, so a sum over many varies this much more than if they did not. */
 export const NOISE_CORRELATION = 2;
@@ -9,6 +9,8 @@ const MAX_FRONT_FRAMES = 56;
 const FRONT_REACH = 5;
 /** The filters spread an onset over this many frames. */
 const RISE_FRAMES = 3;
+/** About a millisecond, in which a real impact has risen. */
+const EDGE_FRAMES = 6;
 
 interface Front {
   /** The first frame of the window that is compared. */
@@ -38,6 +40,18 @@ function smooth(values: Float32Array): void {
   }
 }
 
+/** The steepest rise of a curve whose points have this standard error, in standard errors of its own. */
+function edgeScore(values: Float32Array, error: number): number {
+  const width = EDGE_FRAMES;
+  let rise = meanOf(values, width, 2 * width) - meanOf(values, 0, width);
+  let steepest = rise;
+  for (let i = width, end = values.length - width; i < end; i++) {
+    rise += (values[i + width]! - 2 * values[i]! + values[i - width]!) / width;
+    if (rise > steepest) steepest = rise;
+  }
+  return steepest / (error * Math.sqrt(3 / width));
+}
+
 function frontOf({ mean }: BeatAverage, level: number, { unlock, drop }: Landmarks): Front {
   const silentUntil = Math.round(unlock) - RISE_FRAMES;
   const from = Math.max(0, silentUntil - FRONT_REACH);
@@ -54,6 +68,11 @@ export class Template {
   /** How far the loudest point stands above the noise of the average, in standard errors. */
   readonly prominence: number;
   readonly peak: number;
+  /**
+   * How far the beats that it was made from may have drifted unnoticed, in frames. A long beat with no clear edge
+   * matches them along a wrong line too, and their scatter does not show it.
+   */
+  readonly blur: number;
   private readonly shape: Float32Array;
   private readonly front: Front | null;
   private readonly from: number;
@@ -85,6 +104,7 @@ export class Template {
     }
     [this.shape, this.from, this.to, this.sum] = [shape, from, to, sum];
     this.energy = energy - (sum * sum) / shape.length + 1e-12;
+    this.blur = (sum * sum) / this.energy / Math.max(1, edgeScore(average.mean, error));
   }
 
   get taps(): number {

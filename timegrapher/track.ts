@@ -121,6 +121,11 @@ export class Track {
     return this.plan.nominalSec / (1 + this.line.slope);
   }
 
+  get blurSec(): number {
+    const [tick, tock] = this.plan.templates;
+    return Math.min(tick.blur, tock.blur) / this.history.frameRate;
+  }
+
   /** Takes in the next beat if all its sound is there, and returns the cost of that, or else 0. */
   advance(): number {
     const { find, bands, templates, window, frontCycles, nominalSec } = this.plan;
