@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../context/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -9,6 +9,8 @@ interface Props<Value> {
   label: string;
   /** Leaves the label to screen readers, where a title already says it. */
   hideLabel?: boolean;
+  /** Two to a line, unless the text is too large for that. */
+  inPairs?: boolean;
   options: readonly { value: Value; label: string }[];
   /** The chosen value, or a list of them where several can be chosen. */
   value: Value | readonly Value[] | undefined;
@@ -16,8 +18,16 @@ interface Props<Value> {
 }
 
 /** Outlined options, with the chosen one filled and ticked. */
-export default function Choices<const Value>({ label, hideLabel, options, value, onChoose }: Props<Value>) {
+export default function Choices<const Value>({
+  label,
+  hideLabel,
+  inPairs,
+  options,
+  value,
+  onChoose,
+}: Props<Value>) {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const several = Array.isArray(value);
   return (
     <View style={styles.field}>
@@ -35,6 +45,7 @@ export default function Choices<const Value>({ label, hideLabel, options, value,
               onPress={() => onChoose(option.value)}
               style={[
                 styles.option,
+                inPairs && fontScale <= MAX_PAIRED_SCALE && styles.half,
                 { borderColor: theme.action },
                 chosen ? { backgroundColor: theme.action } : styles.unticked,
               ]}
@@ -53,6 +64,7 @@ export default function Choices<const Value>({ label, hideLabel, options, value,
 
 const TICK = 16;
 const PADDING = 6;
+const MAX_PAIRED_SCALE = 1.2;
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
@@ -68,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     borderWidth: 1,
   },
+  half: { flexBasis: '45%', alignSelf: 'stretch' },
   // As wide as with its tick, so that choosing never moves an option to another line.
   unticked: { paddingHorizontal: PADDING + (TICK + 4) / 2 },
 });

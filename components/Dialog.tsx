@@ -10,10 +10,13 @@ import { layout } from './metrics';
 export default function Dialog({
   title,
   onDismiss,
+  footer,
   children,
 }: {
   title: string;
   onDismiss(): void;
+  /** Stays in view under content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }) {
   const theme = useTheme();
@@ -33,12 +36,14 @@ export default function Dialog({
             <ScrollView
               contentContainerStyle={[layout.stack, styles.content]}
               keyboardShouldPersistTaps="handled"
+              tabIndex={footer ? 0 : undefined}
             >
               <AppText kind="section" role="heading" centred>
                 {title}
               </AppText>
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </View>
       </LayoutDirection>
@@ -50,4 +55,5 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   card: { width: '80%', minWidth: 288, maxWidth: 420, maxHeight: '85%', borderRadius: 15 },
   content: { padding: 20 },
+  footer: { padding: 20, paddingTop: 8 },
 });

@@ -1,11 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { confirm } from './dialogs';
 import { useLocale } from './locale';
+import { useExitGuard } from './useExitGuard';
 
 /** Asks before a screen with an unsaved measurement is left. The returned function asks before anything else drops it. */
 export function useTakeGuard(unsaved: boolean): () => Promise<boolean> {
   const { t } = useLocale();
-  const navigation = useNavigation();
   const mayDiscard = async () =>
     !unsaved ||
     confirm({
@@ -16,9 +15,6 @@ export function useTakeGuard(unsaved: boolean): () => Promise<boolean> {
       destructive: true,
     });
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
-  });
-
+  useExitGuard(unsaved, mayDiscard);
   return mayDiscard;
 }

@@ -55,6 +55,20 @@ test('leaving a changed form asks first', async ({ page }) => {
   await expect(text(page, 'Add your first watch')).toBeVisible();
 });
 
+test('reloading the page asks first while a form is changed, and not once it is saved', async ({ page }) => {
+  const asked = [];
+  page.on('dialog', (dialog) => (asked.push(dialog.type()), dialog.dismiss()));
+  await tap(page, 'Add a watch');
+  await field(page, 'Name').fill('Half typed');
+  await page.evaluate(() => location.reload());
+  await expect.poll(() => asked).toEqual(['beforeunload']);
+  await tap(page, 'Save');
+  await expect(heading(page, 'Half typed')).toBeVisible();
+  await page.reload();
+  await expect(button(page, /Half typed/)).toBeVisible();
+  expect(asked).toHaveLength(1);
+});
+
 test('a watch can be found, edited and deleted', async ({ page }) => {
   await addWatch(page, 'Diver');
   await tap(page, 'Back');

@@ -102,6 +102,7 @@ export default function ReportForm() {
         )}
       </Loaded>
       <Choices
+        inPairs
         label={t('reports.history')}
         options={REPORT_SECTIONS.map((value) => ({ value, label: t(`reports.sections.${value}`) }))}
         value={sections}

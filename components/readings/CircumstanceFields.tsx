@@ -18,6 +18,7 @@ export default function CircumstanceFields({
   return (
     <>
       <Choices
+        inPairs
         label={t('reading.position')}
         options={POSITIONS.map((position) => ({ value: position, label: t(`positions.${position}`) }))}
         value={value.position}

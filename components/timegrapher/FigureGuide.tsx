@@ -31,14 +31,17 @@ export default function FigureGuide() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title={t('timegrapher.guide.title')} onDismiss={close}>
+        <Dialog
+          title={t('timegrapher.guide.title')}
+          onDismiss={close}
+          footer={<Button label={t('common.ok')} onPress={close} />}
+        >
           {ENTRIES.map(([title, entry]) => (
             <View key={entry} accessible style={layout.tight}>
               <AppText kind="strong">{t(title)}</AppText>
               <AppText kind="small">{t(`timegrapher.guide.${entry}`)}</AppText>
             </View>
           ))}
-          <Button label={t('common.ok')} onPress={close} />
         </Dialog>
       )}
     </>

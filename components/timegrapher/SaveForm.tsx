@@ -73,6 +73,7 @@ export default function SaveForm({ take, watch, name, position, onPosition, onCh
         />
       )}
       <Choices
+        inPairs
         label={t('fields.position')}
         options={BENCH_POSITIONS.map((value) => ({ value, label: t(`positions.${value}`) }))}
         value={position}
