@@ -4,7 +4,7 @@ import type { Store } from '../db/store';
 import { photoFiles } from '../device/photoFiles';
 import { openAppStore } from './appStore';
 import { reportFailure } from './dialogs';
-import { loadSettings } from './settings';
+import { refreshSettings } from './settings';
 import { startMembership } from './membership';
 import { startReminders } from './startReminders';
 import { startSync } from './startSync';
@@ -22,13 +22,13 @@ async function tidyUp(store: Store): Promise<void> {
 export async function launch(): Promise<void> {
   if (launched) return;
   const store = await openAppStore();
-  await loadSettings();
+  await refreshSettings();
   await startMembership();
   launched = true;
 
   store.subscribe((changed) => {
     if (changed.has('records')) void queryClient.invalidateQueries();
-    if (changed.has('settings')) loadSettings().catch(reportFailure);
+    if (changed.has('settings')) refreshSettings().catch(reportFailure);
   });
   tidyUp(store).then(startSync).catch(reportFailure);
   startReminders().catch(reportFailure);

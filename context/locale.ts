@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { defineSetting } from '../db/settings';
-import { deviceFirstWeekday, usesHour12 } from '../device/habits';
+import { systemWeekStart, usesHour12 } from '../device/habits';
 import { declarePageLanguage } from '../device/pageLanguage';
 import { createLocale, DATE_ORDERS, type Conventions, type Locale } from '../utils/formats';
 import { LANGUAGES } from '../locales';
@@ -43,7 +43,7 @@ useStoredSettings.subscribe(refresh);
 AppState.addEventListener('change', refresh);
 
 /** 0 is Sunday. */
-export const useFirstWeekday = (): number => useSetting(firstWeekdaySetting) ?? deviceFirstWeekday();
+export const useFirstWeekday = (): number => useSetting(firstWeekdaySetting) ?? systemWeekStart();
 
 /** The currency that a new amount starts with. */
 export const deviceCurrency = (): string => getLocales()[0].currencyCode ?? '';

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { defineSetting } from '../db/settings';
-import { cancelNotification, scheduleNotification } from '../device/notifications';
+import { withdrawNotification, planNotification } from '../device/notifications';
 import { weekdaysFrom } from '../records/weeks';
 import { useLocale } from './locale';
 import { getSetting, saveSetting } from './settings';
@@ -32,9 +32,8 @@ async function schedule(): Promise<void> {
   const words = { title: t('reminders.notificationTitle'), body: t('reminders.notificationBody') };
   for (const weekday of WEEKDAYS) {
     const id = `reading-reminder-${weekday}`;
-    if (enabled && days.includes(weekday))
-      await scheduleNotification({ id, ...words, at: { weekday, hour } });
-    else await cancelNotification(id);
+    if (enabled && days.includes(weekday)) await planNotification({ id, ...words, at: { weekday, hour } });
+    else await withdrawNotification(id);
   }
 }
 

@@ -6,7 +6,7 @@ import { appStore } from './appStore';
 /** A copy of the settings table, so that screens can read it while they draw. */
 export const useStoredSettings = create<Record<string, string>>(() => ({}));
 
-export async function loadSettings(): Promise<void> {
+export async function refreshSettings(): Promise<void> {
   useStoredSettings.setState(await appStore().read(readAllSettings), true);
 }
 

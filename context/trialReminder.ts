@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { msUntilTrialReminder } from '../billing/entitlement';
 import { defineSetting } from '../db/settings';
-import { cancelNotification, scheduleNotification } from '../device/notifications';
+import { withdrawNotification, planNotification } from '../device/notifications';
 import type { Locale } from '../utils/formats';
 import { priceText } from '../utils/priceText';
 import { reportFailure } from './dialogs';
@@ -19,9 +19,9 @@ function arrange(wanted: boolean, locale: Locale): Promise<void> {
   const entitlement = membership().current();
   const { subscription } = entitlement;
   const wait = msUntilTrialReminder(entitlement);
-  if (!wanted || wait === null || !subscription?.renewal) return cancelNotification(NOTIFICATION_ID);
+  if (!wanted || wait === null || !subscription?.renewal) return withdrawNotification(NOTIFICATION_ID);
   const { plan: id, price } = subscription.renewal;
-  return scheduleNotification({
+  return planNotification({
     id: NOTIFICATION_ID,
     title: locale.t('membership.reminder.title'),
     body: locale.t('membership.reminder.body', {

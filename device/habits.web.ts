@@ -4,7 +4,7 @@ export function usesHour12(): boolean {
   return new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12 === true;
 }
 
-export function deviceFirstWeekday(): number {
+export function systemWeekStart(): number {
   const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
     new Intl.DateTimeFormat().resolvedOptions().locale,
   );

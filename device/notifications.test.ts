@@ -1,5 +1,5 @@
 import { permission, resetNotifications, scheduled } from '../testing/native/notifications';
-import { askToNotify, cancelNotification, mayNotify, scheduleNotification } from './notifications';
+import { askToNotify, withdrawNotification, mayNotify, planNotification } from './notifications';
 
 const note = { id: 'note', title: 'Title', body: 'Body' };
 
@@ -16,20 +16,20 @@ test.each([
 });
 
 test('Sunday is the first weekday of both systems', async () => {
-  await scheduleNotification({ ...note, at: { weekday: 0, hour: 20 } });
+  await planNotification({ ...note, at: { weekday: 0, hour: 20 } });
   expect(scheduled.get('note').trigger).toEqual({ type: 'weekly', weekday: 1, hour: 20, minute: 0 });
 });
 
 test('a moment is scheduled under its id, and can be cancelled', async () => {
   const at = new Date(Date.now() + 3_600_000);
-  await scheduleNotification({ ...note, at });
+  await planNotification({ ...note, at });
   expect(scheduled.get('note').trigger).toEqual({ type: 'date', timestamp: at.getTime() });
-  await cancelNotification('note');
+  await withdrawNotification('note');
   expect(scheduled.size).toBe(0);
 });
 
 test('a moment that has passed removes the earlier notification', async () => {
-  await scheduleNotification({ ...note, at: new Date(Date.now() + 3_600_000) });
-  await scheduleNotification({ ...note, at: new Date(Date.now() - 1) });
+  await planNotification({ ...note, at: new Date(Date.now() + 3_600_000) });
+  await planNotification({ ...note, at: new Date(Date.now() - 1) });
   expect(scheduled.size).toBe(0);
 });

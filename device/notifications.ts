@@ -36,14 +36,14 @@ export async function askToNotify(): Promise<boolean> {
   );
 }
 
-export function cancelNotification(id: string): Promise<void> {
+export function withdrawNotification(id: string): Promise<void> {
   return Notifications.cancelScheduledNotificationAsync(id);
 }
 
 /** Replaces any notification with the same id. A moment that has passed only cancels it. */
-export async function scheduleNotification({ id, title, body, at }: LocalNotification): Promise<void> {
+export async function planNotification({ id, title, body, at }: LocalNotification): Promise<void> {
   // iOS rounds the moment down to its second, and throws unless that lies ahead.
-  if (at instanceof Date && at.getTime() < Date.now() + 2000) return cancelNotification(id);
+  if (at instanceof Date && at.getTime() < Date.now() + 2000) return withdrawNotification(id);
   const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
   await Notifications.scheduleNotificationAsync({
     identifier: id,

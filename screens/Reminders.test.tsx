@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { languageSetting } from '../context/locale';
 import { changeReminders, remindersSetting } from '../context/reminders';
 import { getSetting, saveSetting } from '../context/settings';
-import { scheduleNotification } from '../device/notifications';
+import { planNotification } from '../device/notifications';
 import { permission, resetNotifications, scheduled } from '../testing/native/notifications';
 import { openApp, tap } from '../testing/phoneApp';
 
@@ -35,7 +35,7 @@ test('turning them off leaves other notifications alone', async () => {
   await openApp('Reminders');
   await tap(SWITCH, 'switch');
   await screen.findByText('Monday');
-  await scheduleNotification({ id: 'other', title: '', body: '', at: new Date(Date.now() + 3_600_000) });
+  await planNotification({ id: 'other', title: '', body: '', at: new Date(Date.now() + 3_600_000) });
   await tap(SWITCH, 'switch');
   await waitFor(() => expect([...scheduled.keys()]).toEqual(['other']));
 });

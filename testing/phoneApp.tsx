@@ -3,7 +3,7 @@ import App from '../App';
 import { appStore, openAppStore } from '../context/appStore';
 import { useDialogs } from '../context/dialogs';
 import { adConsentSetting } from '../context/preferences';
-import { loadSettings, saveSetting } from '../context/settings';
+import { refreshSettings, saveSetting } from '../context/settings';
 import { queryClient } from '../context/useRecords';
 import { saveWatch } from '../db/watches';
 import { navigationRef } from '../navigation/AppNavigator';
@@ -19,7 +19,7 @@ beforeEach(async () => {
     for (const { name } of await tx.all("SELECT name FROM sqlite_schema WHERE type = 'table'"))
       await tx.run(`DELETE FROM ${name}`);
   });
-  await loadSettings();
+  await refreshSettings();
   await saveSetting(adConsentSetting, 'denied');
   await resetMembership();
   queryClient.clear();
