@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -27,7 +27,6 @@ export default function Choices<const Value>({
   onChoose,
 }: Props<Value>) {
   const theme = useTheme();
-  const { fontScale } = useWindowDimensions();
   const several = Array.isArray(value);
   return (
     <View style={styles.field}>
@@ -45,7 +44,7 @@ export default function Choices<const Value>({
               onPress={() => onChoose(option.value)}
               style={[
                 styles.option,
-                inPairs && fontScale <= MAX_PAIRED_SCALE && styles.half,
+                inPairs && styles.half,
                 { borderColor: theme.action },
                 chosen ? { backgroundColor: theme.action } : styles.unticked,
               ]}
@@ -64,7 +63,6 @@ export default function Choices<const Value>({
 
 const TICK = 16;
 const PADDING = 6;
-const MAX_PAIRED_SCALE = 1.2;
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
@@ -80,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     borderWidth: 1,
   },
-  half: { flexBasis: '45%', alignSelf: 'stretch' },
+  half: { minWidth: '48%' },
   // As wide as with its tick, so that choosing never moves an option to another line.
   unticked: { paddingHorizontal: PADDING + (TICK + 4) / 2 },
 });
