@@ -25,6 +25,17 @@ export const test = base.extend({
     await provide(page);
     expect(errors).toEqual([]);
   },
+  /** Opens the app in a browser profile of its own. */
+  newProfile: async ({ browser }, provide) => {
+    const contexts = [];
+    await provide(async () => {
+      contexts.push(await browser.newContext());
+      const page = await contexts.at(-1).newPage();
+      await openApp(page);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+  },
 });
 
 /** These look only at the screen in view: the ones under it stay in the page. */

@@ -22,7 +22,7 @@ async function addWatchWithPhoto(page, name) {
   await expect(heading(page, name)).toBeVisible();
 }
 
-test('a backup restores an identical collection into another profile', async ({ page, browser, baseURL }) => {
+test('a backup restores an identical collection into another profile', async ({ page, newProfile }) => {
   await openApp(page);
   await addWatchWithPhoto(page, 'Glashütte ⌚');
   await addReading(page, '2026-03-01T08:00:00Z', 2);
@@ -32,8 +32,7 @@ test('a backup restores an identical collection into another profile', async ({ 
   await expect(page.getByRole('switch', { name: 'Include photos' })).not.toBeChecked();
   expect(contentsOf(await downloadBackup(page))).toEqual({ ...contentsOf(file), photos: [] });
 
-  const other = await browser.newPage({ baseURL });
-  await openApp(other);
+  const other = await newProfile();
   await openTab(other, 'Settings');
   await pickBackup(other, file);
   await expect(group(other, 'Will add')).toContainText(
@@ -44,7 +43,6 @@ test('a backup restores an identical collection into another profile', async ({ 
   await other.reload();
   await expect.poll(() => photoWidth(other, /Glashütte/)).toBe(600);
   expect(contentsOf(await downloadBackup(other))).toEqual(contentsOf(file));
-  await other.close();
 });
 
 test('a replace can be undone after a restart, photo and all', async ({ page }) => {
@@ -110,8 +108,7 @@ test('a bad file is refused with its cause and changes nothing', async ({ page }
 
 test('a replace syncs first, reaches the other device, and says when it could not sync', async ({
   page,
-  browser,
-  baseURL,
+  newProfile,
   server,
 }) => {
   const email = 'restorer@example.com';
@@ -120,8 +117,7 @@ test('a replace syncs first, reaches the other device, and says when it could no
   const file = await downloadBackup(page);
   await signIn(page, server, email);
   await tap(page, 'Back');
-  const other = await browser.newPage({ baseURL });
-  await openApp(other);
+  const other = await newProfile();
   await addWatch(other, 'Elsewhere');
   await tap(other, 'Back');
   await page.route('**/sync**', (route) => route.abort());
@@ -145,7 +141,6 @@ test('a replace syncs first, reaches the other device, and says when it could no
     await expect(text(device, 'Kept')).toBeVisible();
     await expect(text(device, 'Elsewhere')).toHaveCount(0);
   }
-  await other.close();
 });
 
 for (const { name, options, t } of LOOKS) {

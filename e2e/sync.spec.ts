@@ -1,22 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addWatch, button, expect, field, heading, openApp, openTab, tap, test as base, text } from './app';
+import { addWatch, button, expect, field, heading, openApp, openTab, tap, test, text } from './app';
 import { contentsOf, downloadBackup, pickBackup } from './backups';
 import { addPhoto } from './photos';
 import { askForCode, openSync, signIn, syncNow } from './sync';
-
-const test = base.extend({
-  /** Opens the app in a browser profile of its own. */
-  newProfile: async ({ browser }, provide) => {
-    const contexts = [];
-    await provide(async () => {
-      contexts.push(await browser.newContext());
-      const page = await contexts.at(-1).newPage();
-      await openApp(page);
-      return page;
-    });
-    for (const context of contexts) await context.close();
-  },
-});
 
 const newEmail = () => `${randomUUID()}@example.com`;
 

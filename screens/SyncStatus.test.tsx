@@ -1,5 +1,5 @@
 import { network } from '../testing/native/networking';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { AppState } from 'react-native';
 import { appStore } from '../context/appStore';
@@ -25,9 +25,9 @@ beforeEach(() => (email = `${randomUUID()}@example.com`));
 afterEach(() => act(() => syncClient().signOut()));
 
 async function mailedCode() {
-  const index = () => server.lines.findIndex((line) => line.includes(email));
-  await waitFor(() => expect(index()).toBeGreaterThanOrEqual(0));
-  return server.lines.splice(index(), 1)[0].slice(-6);
+  const code = await act(() => server.codeFor(email));
+  server.lines.length = 0;
+  return code;
 }
 
 async function otherPhone() {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { histories, playHistory } from '../testing/syncSimulation';
+import { histories, playHistory } from '../testing/syncSimulation/histories';
 import { createWorld } from '../testing/syncWorld';
 import { WIRE_LIMITS } from './protocol';
 

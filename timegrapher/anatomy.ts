@@ -1,4 +1,4 @@
-import { type BeatAverage, meanOf } from './average';
+import { type BeatAverage, meanOf, riseSpread, risesOf } from './average';
 import { amplitudeFromLift } from './rates';
 import type { Figure, WithheldReason } from './types';
 
@@ -67,11 +67,8 @@ export function withheld(reason: WithheldReason): Anatomy {
 /** Every sudden rise of the average that stands out from its noise, in order. */
 function findImpacts(average: BeatAverage, width: number, quietError: number): Impact[] {
   const { mean } = average;
-  const rises = new Float32Array(mean.length);
-  rises[width] = meanOf(mean, width, 2 * width) - meanOf(mean, 0, width);
-  for (let i = width; i + width < mean.length; i++)
-    rises[i + 1] = rises[i]! + (mean[i + width]! - 2 * mean[i]! + mean[i - width]!) / width;
-  const spread = Math.sqrt(3 / width);
+  const rises = risesOf(mean, width);
+  const spread = riseSpread(width);
   const impacts: Impact[] = [];
   for (let frame = width; frame + 2 * width <= mean.length; frame++) {
     const rise = rises[frame]!;
@@ -114,7 +111,7 @@ function readSide(
   const { level, error } = average.quiet();
   const candidates = findImpacts(average, width, error);
   const loudest = Math.max(0, ...candidates.map((impact) => impact.power));
-  const visible = (Math.exp(level) * Math.expm1(IMPACT_SCORE * Math.sqrt(3 / width) * error)) / loudest;
+  const visible = (Math.exp(level) * Math.expm1(IMPACT_SCORE * riseSpread(width) * error)) / loudest;
   if (visible > FAINTEST_UNLOCK) return 'tooFaint';
   // What is a thousandth of the beat is no impact of the escapement, however clean the recording.
   const audible = candidates.filter((impact) => impact.power > 0.002 * loudest);

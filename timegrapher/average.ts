@@ -52,6 +52,18 @@ export function meanOf(values: ArrayLike<number>, from: number, to: number): num
   return sum / (to - from);
 }
 
+/** At each frame, the mean of the next `width` values less that of the `width` before. Zero near the ends. */
+export function risesOf(values: Float32Array, width: number): Float32Array {
+  const rises = new Float32Array(values.length);
+  rises[width] = meanOf(values, width, 2 * width) - meanOf(values, 0, width);
+  for (let i = width; i + width < values.length; i++)
+    rises[i + 1] = rises[i]! + (values[i + width]! - 2 * values[i]! + values[i - width]!) / width;
+  return rises;
+}
+
+/** The standard error of a rise, over that of one point. */
+export const riseSpread = (width: number): number => Math.sqrt(3 / width);
+
 /** From a sample of the values, since sorting is slow without a JIT. */
 export function quantile(values: ArrayLike<number>, share: number): number {
   const stride = Math.ceil(values.length / 64);

@@ -90,13 +90,14 @@ export class Run {
   }
 
   measurement(timings: Timing[]): Measurement | null {
-    const fit = fitRate(timings, this.slack);
+    const { slack } = this;
+    const fit = fitRate(timings, slack);
     const known = this.anatomy.landmarks ? this.anatomy : (this.earlierAnatomy ?? this.anatomy);
     this.escapementHeard ||= known.landmarks !== null;
     // At one beat a second, only the sounds of an escapement tell a watch from a quartz clock.
     const maybeQuartz = !this.quartz && this.beatRateBph < 1.05 * MIN_BPH && !this.escapementHeard;
     if (!fit || maybeQuartz) return null;
-    const smeared = known === this.anatomy && known.landmarks && this.slack.flutterSec > MAX_UNLOCK_SMEAR_SEC;
+    const smeared = known === this.anatomy && known.landmarks && slack.flutterSec > MAX_UNLOCK_SMEAR_SEC;
     const { beatErrorMs } = smeared ? withheld('collecting') : known;
     const { amplitudeDeg } = known;
     return {

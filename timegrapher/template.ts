@@ -1,5 +1,5 @@
 import type { Landmarks } from './anatomy';
-import { type BeatAverage, meanOf } from './average';
+import { type BeatAverage, riseSpread, risesOf } from './average';
 
 /** Neighbouring frames share their noise, so a sum over many varies this much more than if they did not. */
 export const NOISE_CORRELATION = 2;
@@ -42,14 +42,7 @@ function smooth(values: Float32Array): void {
 
 /** The steepest rise of a curve whose points have this standard error, in standard errors of its own. */
 function edgeScore(values: Float32Array, error: number): number {
-  const width = EDGE_FRAMES;
-  let rise = meanOf(values, width, 2 * width) - meanOf(values, 0, width);
-  let steepest = rise;
-  for (let i = width, end = values.length - width; i < end; i++) {
-    rise += (values[i + width]! - 2 * values[i]! + values[i - width]!) / width;
-    if (rise > steepest) steepest = rise;
-  }
-  return steepest / (error * Math.sqrt(3 / width));
+  return Math.max(...risesOf(values, EDGE_FRAMES)) / (error * riseSpread(EDGE_FRAMES));
 }
 
 function frontOf({ mean }: BeatAverage, level: number, { unlock, drop }: Landmarks): Front {

@@ -3,7 +3,7 @@ import type { Store } from '../../db/store';
 import { toLocalDay } from '../../records/time';
 import { chunks } from '../../utils/chunks';
 import type { Locale } from '../../utils/formats';
-import type { OnProgress } from '../../utils/progress';
+import { progressOver, type OnProgress } from '../../utils/progress';
 import { markup, type Content, type Html } from './html';
 import { aside, page, typed, type PrintDocument } from './layout';
 import {
@@ -122,9 +122,7 @@ export async function buildReport(choices: ReportChoices, tools: ReportTools): P
   const tooLarge = findExcess(size);
   if (tooLarge) return { tooLarge };
 
-  const total = size.watches + size.rows + size.photos * PHOTO_ROWS;
-  let done = 0;
-  const advance: Advance = (rows) => onProgress(Math.min(1, (done += rows) / total));
+  const advance = progressOver(size.watches + size.rows + size.photos * PHOTO_ROWS, onProgress);
   const writer = createWriter(locale, advance);
   const wantsHistory = choices.sections.length > 0;
   const body: Content[] = [];
